@@ -1,0 +1,6 @@
+import { useContext } from 'react';
+import { CatalogContext } from './AppProvider';
+
+export function useCatalog() {
+  return useContext(CatalogContext);
+}
