@@ -1,0 +1,39 @@
+import { v4 as createUuid } from 'uuid';
+import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
+import { createCategoryFieldsSchema } from './category';
+import { assignSortOrder, getNextSortOrder } from './sortOrder';
+
+/** `addCategory` and `renameCategory` throw a ValiError for an empty, long or duplicate name. */
+export function createCategoriesStore() {
+  return createStore((set, get) => ({
+    categories: [],
+
+    addCategory(name) {
+      const { categories } = get();
+      const fields = v.parse(createCategoryFieldsSchema(categories), { name });
+      const category = { id: createUuid(), ...fields, sortOrder: getNextSortOrder(categories) };
+      set({ categories: [...categories, category] });
+      return category;
+    },
+
+    renameCategory(categoryId, name) {
+      const { categories } = get();
+      const fields = v.parse(createCategoryFieldsSchema(categories, categoryId), { name });
+      set({
+        categories: categories.map(category =>
+          category.id === categoryId ? { ...category, ...fields } : category,
+        ),
+      });
+    },
+
+    reorderCategories(orderedIds) {
+      set({ categories: assignSortOrder(get().categories, orderedIds) });
+    },
+
+    /** Use `deleteCategory`, which also updates the projects of the category. */
+    removeCategory(categoryId) {
+      set({ categories: get().categories.filter(category => category.id !== categoryId) });
+    },
+  }));
+}
