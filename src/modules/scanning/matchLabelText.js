@@ -1,0 +1,83 @@
+import uniqBy from 'lodash/uniqBy';
+import { memoizeByReference } from '../../utils/memoizeByReference';
+import { buildLabelIndex } from './buildLabelIndex';
+import { parseLabelText } from './parseLabelText';
+
+const MIN_SCORE = 2;
+const SKU_SCORE = 3;
+const MAX_CANDIDATE_COUNT = 10;
+
+const getLabelIndex = memoizeByReference(buildLabelIndex);
+
+function countHits(label, words) {
+  return words.reduce((count, word) => count + (label.tokensByWord.has(word) ? 1 : 0), 0);
+}
+
+function scoreName(label, words) {
+  const hitCount = countHits(label, words);
+  return hitCount > 0 && hitCount === words.length ? Math.max(hitCount, MIN_SCORE) : hitCount;
+}
+
+/** Returns `[{paint, nameWords, score}]`. A paint occurs once for each of its names that scores. */
+function findCandidates(index, label) {
+  const skuPaints = new Set([...label.codes].flatMap(code => index.paintsBySku.get(code) ?? []));
+  const candidates = [...skuPaints].map(paint => {
+    const nameWords = index.nameRecords.get(paint.name).words;
+    return { paint, nameWords, score: scoreName(label, nameWords) + SKU_SCORE };
+  });
+  label.tokensByWord.forEach((token, word) => {
+    index.nameRecordsByWord.get(word)?.forEach(({ words, paints }) => {
+      const score = scoreName(label, words);
+      // A name is listed under each of its words, and is collected under its first hit only.
+      if (score >= MIN_SCORE && words.find(other => label.tokensByWord.has(other)) === word) {
+        paints.forEach(paint => {
+          candidates.push({
+            paint,
+            nameWords: words,
+            score: score + (skuPaints.has(paint) ? SKU_SCORE : 0),
+          });
+        });
+      }
+    });
+  });
+  return candidates;
+}
+
+/** Returns the values by which candidates are ordered, most significant first, larger first. */
+function getRankValues(index, label, { paint, nameWords, score }) {
+  const lineWords = index.getWords(paint.line);
+  const explainedTokens = new Set(
+    [...nameWords, ...index.getWords(paint.brandName), ...lineWords]
+      .map(word => label.tokensByWord.get(word))
+      .filter(Boolean),
+  );
+  return [
+    score,
+    explainedTokens.size,
+    countHits(label, nameWords) - nameWords.length,
+    countHits(label, lineWords) - lineWords.length,
+    paint.discontinued ? 0 : 1,
+    paint.isMatchable ? 1 : 0,
+  ];
+}
+
+function compareCandidates(first, second) {
+  const index = first.rankValues.findIndex((value, i) => value !== second.rankValues[i]);
+  return index === -1 ? 0 : second.rankValues[index] - first.rankValues[index];
+}
+
+/**
+ * Returns up to 10 `{paint, score}` for the text read from a label, best first. A paint scores 1
+ * for each name word on the label, at least 2 for a complete name, and 3 more for its SKU; scores
+ * below 2 are dropped. Brand and line words break ties. The index is built on first use.
+ */
+export function matchLabelText(catalog, text) {
+  const index = getLabelIndex(catalog.getAllPaints());
+  const label = parseLabelText(index, text);
+  const rankedCandidates = findCandidates(index, label)
+    .map(candidate => ({ ...candidate, rankValues: getRankValues(index, label, candidate) }))
+    .sort(compareCandidates);
+  return uniqBy(rankedCandidates, 'paint')
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ paint, score }) => ({ paint, score }));
+}

@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { sampleCatalogData } from '../../../dev/sampleCatalog/sampleCatalogData';
+import { LEADBELCHER, MEPHISTON_RED, VALLEJO_BLACK } from '../../../test/fixtures/paints';
+import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
+import { createCatalog } from '../catalog/createCatalog';
+import { matchLabelText } from './matchLabelText';
+
+const catalog = createCatalog(sampleCatalogData);
+
+function matchPaints(fieldsList, text) {
+  const paints = fieldsList.map(fields => ({ ...MEPHISTON_RED, ...fields }));
+  return matchLabelText({ getAllPaints: () => paints }, text);
+}
+
+test.each([
+  ['a complete one-word name scores 2', 'LEADBELCHER', LEADBELCHER, 2],
+  ['each name word scores 1', 'Mephiston\nRed', MEPHISTON_RED, 2],
+  ['a SKU scores 3', '70.950', VALLEJO_BLACK, 3],
+  ['a SKU adds to the name score', 'Mephiston Red 21-03', MEPHISTON_RED, 5],
+  ['a SKU printed with a space scores 3', '70 950', VALLEJO_BLACK, 3],
+  ['a misread character in a long word is forgiven', 'MEPHIST0N RED', MEPHISTON_RED, 2],
+  ['accents are ignored', 'Méphiston Réd', MEPHISTON_RED, 2],
+])('%s', (description, text, paint, score) => {
+  expect(matchLabelText(catalog, text)[0]).toEqual({ paint, score });
+});
+
+test.each([
+  ['one word of a longer name', 'MEPHISTON'],
+  ['a misread character in a short word', 'MEPHISTON R3D'],
+  ['two misread characters in one word', 'MEPH1ST0N RED'],
+  ['empty text', ''],
+])('%s gives no candidate', (description, text) => {
+  expect(matchPaints([{}], text)).toEqual([]);
+});
+
+test('a volume is not read as a SKU', () => {
+  expect(matchPaints([{ sku: '17' }], 'Acrylic 17 ml')).toEqual([]);
+});
+
+test('line words break a tie', () => {
+  const matches = matchPaints([{ line: 'Base' }, { line: 'Air' }], 'AIR MEPHISTON RED');
+
+  expect(matches.map(match => match.paint.line)).toEqual(['Air', 'Base']);
+});
+
+test('brand words break a tie', () => {
+  const matches = matchPaints([{}, { brandName: 'Vallejo' }], 'VALLEJO MEPHISTON RED');
+
+  expect(matches.map(match => match.paint.brandName)).toEqual(['Vallejo', 'Citadel']);
+});
+
+test('a former name finds the paint', () => {
+  expect(matchPaints([{ aliases: ['Blood Crimson'] }], 'BLOOD CRIMSON')).toHaveLength(1);
+});
+
+test('any text gives at most 10 distinct paints that score 2 or more, best first', () => {
+  const words = sampleCatalogData.paints.flatMap(paint => [...paint.name.split(' '), paint.sku]);
+  const wordArbitrary = fc.oneof(fc.constantFrom(...words), fc.string({ unit: 'grapheme' }));
+
+  fc.assert(
+    fc.property(fc.array(wordArbitrary, { maxLength: 40, size: 'max' }), labelWords => {
+      const matches = matchLabelText(catalog, labelWords.join(' '));
+      const scores = matches.map(match => match.score);
+
+      expect(matches.length).toBeLessThanOrEqual(10);
+      expect(new Set(matches.map(match => match.paint.id)).size).toBe(matches.length);
+      expect(Math.min(...scores)).toBeGreaterThanOrEqual(2);
+      expect(scores).toEqual([...scores].sort((first, second) => second - first));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});

@@ -1,0 +1,27 @@
+import { sampleCatalogData } from '../../../dev/sampleCatalog/sampleCatalogData';
+import { KHORNE_RED, MEPHISTON_RED, VALLEJO_BLACK } from '../../../test/fixtures/paints';
+import { createCatalog } from '../catalog/createCatalog';
+import { createPaintReference } from '../catalog/paintReference';
+import { formatShoppingList, groupShoppingItems } from './shoppingList';
+
+function formatPaints(paints) {
+  const items = paints.map(createPaintReference);
+  return formatShoppingList(groupShoppingItems(items, createCatalog(sampleCatalogData)));
+}
+
+test('the text groups paints by brand in name order', () => {
+  expect(formatPaints([VALLEJO_BLACK, MEPHISTON_RED, KHORNE_RED]).split('\n')).toEqual([
+    'Citadel',
+    '- Khorne Red (Base, 21-04)',
+    '- Mephiston Red (Base, 21-03)',
+    '',
+    'Vallejo',
+    '- Black (Model Color, 70.950)',
+  ]);
+});
+
+test('a paint with no line and no SKU is listed by name alone', () => {
+  const paint = { ...KHORNE_RED, id: 'removed-id', line: '', sku: '' };
+
+  expect(formatPaints([paint])).toBe('Citadel\n- Khorne Red');
+});
