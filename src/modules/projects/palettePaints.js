@@ -1,0 +1,18 @@
+import uniqBy from 'lodash/uniqBy';
+import { resolvePaintReference } from '../catalog/paintReference';
+import { getOwnedQuantity } from '../inventory/inventorySelectors';
+import { getEntryPaintReferences } from './paletteEntry';
+
+/** Returns each paint that `entries` use once, in palette order, including those of mixtures. */
+export function getPalettePaints(catalog, entries) {
+  return uniqBy(entries.flatMap(getEntryPaintReferences), 'paintId').map(reference =>
+    resolvePaintReference(catalog, reference),
+  );
+}
+
+/** Returns the palette's paints that the inventory lacks or holds with quantity 0. */
+export function getUnownedPaints(catalog, entries, inventoryState) {
+  return getPalettePaints(catalog, entries).filter(
+    paint => getOwnedQuantity(inventoryState, paint.id) === 0,
+  );
+}
