@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
 import { normalizeSku } from '../../utils/text/normalizeSku';
 import { tokenizeText } from '../../utils/text/tokenizeText';
+import { isStopWord, removeNumericNoise } from './labelNoise';
 
 const CODE_PATTERN = /^\S*\d\S*$/;
 
@@ -30,7 +31,9 @@ export function buildLabelIndex(paints) {
 
   function addName(name, paint) {
     if (!nameRecords.has(name)) {
-      const words = tokenizeText(name).filter((word, index, all) => all.indexOf(word) === index);
+      const words = tokenizeText(removeNumericNoise(name)).filter(
+        (word, index, allWords) => allWords.indexOf(word) === index && !isStopWord(word),
+      );
       const record = { words, paints: [] };
       nameRecords.set(name, record);
       words.forEach(word => appendValue(nameRecordsByWord, word, record));

@@ -6,6 +6,7 @@ import { parseLabelText } from './parseLabelText';
 const MIN_SCORE = 2;
 const SKU_SCORE = 3;
 const MAX_CANDIDATE_COUNT = 10;
+const SHORT_NUMBER_PATTERN = /^\d{1,2}$/;
 
 const getLabelIndex = memoizeByReference(buildLabelIndex);
 
@@ -18,9 +19,17 @@ function scoreName(label, words) {
   return hitCount > 0 && hitCount === words.length ? Math.max(hitCount, MIN_SCORE) : hitCount;
 }
 
+/** A number such as the 2.0 of "Speedpaint 2.0" is a SKU only if that SKU's brand is named. */
+function findPaintsBySku(index, label, code) {
+  const paints = index.paintsBySku.get(code) ?? [];
+  return SHORT_NUMBER_PATTERN.test(code)
+    ? paints.filter(paint => countHits(label, index.getWords(paint.brandName)) > 0)
+    : paints;
+}
+
 /** Returns `[{paint, nameWords, score}]`. A paint occurs once for each of its names that scores. */
 function findCandidates(index, label) {
-  const skuPaints = new Set([...label.codes].flatMap(code => index.paintsBySku.get(code) ?? []));
+  const skuPaints = new Set(label.codes.flatMap(code => findPaintsBySku(index, label, code)));
   const candidates = [...skuPaints].map(paint => {
     const nameWords = index.nameRecords.get(paint.name).words;
     return { paint, nameWords, score: scoreName(label, nameWords) + SKU_SCORE };

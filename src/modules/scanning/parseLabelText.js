@@ -1,10 +1,9 @@
 import { isWithinOneEdit } from '../../utils/text/isWithinOneEdit';
 import { tokenizeText } from '../../utils/text/tokenizeText';
 import { getAffixKeys } from './buildLabelIndex';
+import { removeNumericNoise } from './labelNoise';
 
 const MIN_CORRECTABLE_WORD_LENGTH = 5;
-// Volumes and the ASTM D-4236 safety statement hold numbers that are also SKUs.
-const NOISE_PATTERN = /\b\d+([.,]\d+)? ?(ml|(us )?fl\.? ?oz|oz)\b|\bastm\W*d\W*4236\b/gi;
 
 function findCorrections(index, token) {
   if (index.nameRecordsByWord.has(token) || !/[a-z]{2}/.test(token)) {
@@ -21,13 +20,13 @@ function findCorrections(index, token) {
  * holds the possible SKUs, including those printed with a space, such as "AK 11029".
  */
 export function parseLabelText(index, text) {
-  const tokens = tokenizeText(text.replace(NOISE_PATTERN, ' '));
+  const tokens = tokenizeText(removeNumericNoise(text));
   const corrections = tokens.flatMap(token =>
     findCorrections(index, token).map(word => [word, token]),
   );
   const joinedPairs = tokens.slice(1).map((token, offset) => tokens[offset] + token);
   return {
     tokensByWord: new Map([...corrections, ...tokens.map(token => [token, token])]),
-    codes: new Set([...tokens, ...joinedPairs].filter(code => /\d/.test(code))),
+    codes: [...tokens, ...joinedPairs].filter(code => /\d/.test(code)),
   };
 }
