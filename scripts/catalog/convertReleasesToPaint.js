@@ -5,6 +5,7 @@ import { normalizeBarcode } from '../../src/modules/catalog/normalizeBarcode';
 import { createColorFromHex } from '../../src/utils/color/createColor';
 import { normalizeSku } from '../../src/utils/text/normalizeSku';
 import { formatLine } from './formatLine';
+import { formatName } from './formatName';
 import { formatSku, getOtherCodes } from './formatSku';
 import { getFinish } from './getFinish';
 import { isMatchableProduct } from './isMatchableProduct';
@@ -17,7 +18,7 @@ function getHex({ details }, brandId) {
     const { stops } = details.gradient;
     return stops[Math.floor(stops.length / 2)].hex;
   }
-  return details.hex || null;
+  return details.hex;
 }
 
 function getBarcodes({ ean, additionalEans = [], skus = [] }) {
@@ -26,7 +27,7 @@ function getBarcodes({ ean, additionalEans = [], skus = [] }) {
 
 function getAliases(releases, brandId, name, sku) {
   const candidates = releases.flatMap(release => [
-    release.name,
+    formatName(release),
     ...(release.formerNames ?? []),
     ...getOtherCodes(release, brandId),
   ]);
@@ -39,8 +40,9 @@ function getAliases(releases, brandId, name, sku) {
 export function convertReleasesToPaint(releases, brand) {
   const [newest] = releases;
   const id = newest.lineage ?? newest.id;
+  const name = formatName(newest);
   const sku = formatSku(newest, brand.id);
-  const hex = getHex(newest, brand.id);
+  const hex = releases.map(release => getHex(release, brand.id)).find(Boolean) ?? null;
   const formerIds = uniq(
     releases.flatMap(release => [release.id, ...(release.formerIds ?? [])]),
   ).filter(formerId => formerId !== id);
@@ -50,14 +52,14 @@ export function convertReleasesToPaint(releases, brand) {
     brandId: brand.id,
     brandName: brand.name,
     line: formatLine(newest, brand),
-    name: newest.name,
+    name,
     sku,
     ...createColorFromHex(hex),
     finish: getFinish(newest, brand.id),
     isMatchable: hex !== null && isMatchableProduct(newest, brand.id),
     discontinued: newest.status !== 'current',
     barcodes: uniqBy(releases.flatMap(getBarcodes), normalizeBarcode),
-    aliases: getAliases(releases, brand.id, newest.name, sku),
+    aliases: getAliases(releases, brand.id, name, sku),
     ...(formerIds.length > 0 && { formerIds }),
   };
 }

@@ -37,7 +37,7 @@ export function getFinish(product, brandId) {
     return 'other';
   }
   return (
-    findLabel(PRODUCT_FINISHES[brandId], product.name) ??
+    findLabel(PRODUCT_FINISHES[brandId], product.name, product.productCode ?? '') ??
     findLabel(LINE_FINISHES[brandId], product.details.set) ??
     getSourceFinish(product.details)
   );

@@ -1,4 +1,4 @@
-import { EFFECT_PRODUCTS, findLabel, UNMATCHABLE_LINES } from './reviewTable';
+import { findLabel, UNMATCHABLE_LINES, UNMATCHABLE_PRODUCTS } from './reviewTable';
 
 const UNMATCHABLE_CONTAINERS = ['marker', 'pencil', 'spray'];
 const UNMATCHABLE_SURFACES = ['fabric', 'leather', 'print'];
@@ -6,11 +6,11 @@ const UNMATCHABLE_TYPES = ['Dye', 'Fabric', 'Marker', 'Primer', 'Screen Ink', 'S
 const SPECIAL_EFFECTS = ['colour-shift', 'glitter', 'glow'];
 const SPECIAL_EFFECT_TYPES = ['Colorshift', 'Technical', 'Varnish'];
 
-export function isSpecialEffect({ name, details }, brandId) {
+export function isSpecialEffect({ name, productCode = '', details }, brandId) {
   return (
     SPECIAL_EFFECT_TYPES.includes(details.type) ||
     SPECIAL_EFFECTS.some(effect => details.effects?.includes(effect)) ||
-    Boolean(EFFECT_PRODUCTS[brandId]?.test(name))
+    Boolean(findLabel(UNMATCHABLE_PRODUCTS[brandId], name, productCode))
   );
 }
 

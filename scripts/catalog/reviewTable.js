@@ -16,8 +16,9 @@ export const UNMATCHABLE_LINES = {
   'alclad-ii': { lacquer: EVERY_LINE },
   'ammo-mig': {
     enamel: /^(Filters|Washes|Panel Line Washes|Rail Center - Washes)$/,
-    lacquer: /^(A-Stand|Cobra Motor)$/,
+    lacquer: /^A-Stand$/,
     oil: /Oilbrushers$/,
+    unknownBinder: /^Cobra Motor$/,
   },
   'apple-barrel': { pouring: /^Ready Pour$/ },
   'army-painter': { oil: /^Quickshade Dip$/ },
@@ -37,7 +38,7 @@ export const UNMATCHABLE_LINES = {
     watercolor: /^Watercolor Gelz$/,
   },
   golden: { solvent: /^Mineral Spirit/ },
-  'green-stuff-world': { solvent: /^Chrome$/ },
+  'green-stuff-world': { solvent: /^Chrome$/, unknownBinder: /^Panel Liner$/ },
   hataka: { lacquer: /^Orange Line$/ },
   humbrol: { enamel: /Enamel/ },
   jumpwind: { lacquer: EVERY_LINE },
@@ -62,13 +63,31 @@ export const LINE_FINISHES = {
   warcolours: { matte: /^One-coat paints$/ },
 };
 
-/** Products whose source fields give the wrong finish: brand, finish, pattern of the name. */
-export const PRODUCT_FINISHES = {};
+/** Single products with a wrong finish: brand, finish, pattern of the name or the code. */
+export const PRODUCT_FINISHES = {
+  decoart: { other: /^Translucent White$/ },
+  'mission-models': { other: /^(Translucent |Tint$)/ },
+  'mr-hobby': { other: /^Clear White$/ },
+  reaper: { metallic: /^(New|Tarnished) Copper$/, wash: / Liner$/ },
+  vallejo: { other: /^70\.834$/, wash: /^72\.092$/ },
+};
 
-/** Special effects and auxiliaries inside a line of ordinary colors: brand, pattern of the name. */
-export const EFFECT_PRODUCTS = {};
+/** Effects and mediums inside a line of ordinary colors: brand, label, pattern as above. */
+export const UNMATCHABLE_PRODUCTS = {
+  'ak-interactive': { effect: / Effect$|^Washable / },
+  'ammo-mig': { effect: /^Washable / },
+  'army-painter': {
+    effect: /^WP(316[3-9]|317[06-9]|3180|147[6-9])| Effects$|^(Glistening Blood|Putrid Slime)$/,
+    medium: / Pigment Toner$/,
+  },
+  golden: { texture: /^Coarse Alumina$/ },
+  'huge-miniatures': { medium: /^Metal Medium$/ },
+  vallejo: { effect: /^69\.81[3478]$/ },
+};
 
-/** Returns the label of the first pattern in `patternsByLabel` that matches `text`. */
-export function findLabel(patternsByLabel = {}, text) {
-  return Object.keys(patternsByLabel).find(label => patternsByLabel[label].test(text));
+/** Returns the label of the first pattern in `patternsByLabel` that matches one of `texts`. */
+export function findLabel(patternsByLabel = {}, ...texts) {
+  return Object.keys(patternsByLabel).find(label =>
+    texts.some(text => patternsByLabel[label].test(text)),
+  );
 }

@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../../utils/memoizeByReference';
 import { tokenizeText } from '../../utils/text/tokenizeText';
 
 /** Returns the form in which brand names are compared: "Scale 75" equals "scale75". */
@@ -5,17 +6,12 @@ export function normalizeBrandName(brandName) {
   return tokenizeText(brandName).join('');
 }
 
-const brandIndexes = new WeakMap();
-
-function getBrandIndex(brands) {
-  if (!brandIndexes.has(brands)) {
-    const entries = brands.flatMap(brand =>
-      [brand.name, ...brand.aliases].map(name => [normalizeBrandName(name), brand]),
-    );
-    brandIndexes.set(brands, new Map(entries));
-  }
-  return brandIndexes.get(brands);
-}
+const getBrandIndex = memoizeByReference(brands => {
+  const entries = brands.flatMap(brand =>
+    [brand.name, ...brand.aliases].map(name => [normalizeBrandName(name), brand]),
+  );
+  return new Map(entries);
+});
 
 /** Returns the brand whose name or alias is `brandName`, or null. */
 export function findBrandByName(brands, brandName) {
