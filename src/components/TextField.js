@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+import { TextInput } from './TextInput';
+import { createUseStyles } from './theme/createUseStyles';
+import { RADII, SPACING } from './theme/scales';
+
+/** A labelled input with its hint or error below it. Other props go to the TextInput. */
+export function TextField({ label, hint, error, onBlur, style, ...props }) {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="captionStrong" color="textMuted">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
+        {...props}
+      />
+      {Boolean(error) && (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </Text>
+      )}
+      {Boolean(hint) && !error && (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(colors => ({
+  field: { gap: 6 },
+  input: {
+    minHeight: 48,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: RADII.field,
+    backgroundColor: colors.surfaceMuted,
+  },
+  multiline: {
+    minHeight: 112,
+    maxHeight: 220,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+    textAlignVertical: 'top',
+  },
+  focused: { borderColor: colors.text },
+  invalid: { borderColor: colors.danger },
+}));

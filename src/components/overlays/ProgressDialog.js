@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../Card';
+import { LoadingState } from '../LoadingState';
+import { useAnnouncement } from '../useAnnouncement';
+
+/** The panel of `runWithProgress`. */
+export function ProgressDialog({ message }) {
+  useAnnouncement(message);
+  return (
+    <View style={styles.area}>
+      <Card style={styles.dialog}>
+        <LoadingState message={message} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dialog: { minWidth: 200, maxWidth: '80%' },
+});

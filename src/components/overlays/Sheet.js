@@ -1,0 +1,89 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { createUseStyles } from '../theme/createUseStyles';
+import { MOTION_DURATION_MS, RADII, READABLE_WIDTH, SPACING } from '../theme/scales';
+import { SheetHandle } from './SheetHandle';
+import { useInitialFocus } from './useInitialFocus';
+
+const SLIDE_DISTANCE = 120;
+const DISMISS_DISTANCE = 80;
+
+/** The panel of `showSheet`. `visibility` is a shared value from 0 (hidden) to 1. */
+export function Sheet({ title, isFullHeight, visibility, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const titleRef = useInitialFocus();
+  const dragOffset = useSharedValue(0);
+
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(SPACING.sm)
+    .onUpdate(event => dragOffset.set(Math.max(0, event.translationY)))
+    .onEnd(event => {
+      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      else dragOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+    });
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - visibility.get()) * SLIDE_DISTANCE + dragOffset.get() }],
+  }));
+
+  return (
+    <View style={[styles.area, { paddingTop: insets.top + SPACING.lg }]}>
+      <Animated.View
+        style={[
+          styles.sheet,
+          isFullHeight && styles.fill,
+          { paddingBottom: insets.bottom },
+          slideStyle,
+        ]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <SheetHandle />
+            <View style={styles.header}>
+              <Text ref={titleRef} role="heading" variant="title" style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
+        {isFullHeight ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(colors => ({
+  area: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  fill: { flex: 1 },
+  content: { paddingBottom: SPACING.lg },
+}));

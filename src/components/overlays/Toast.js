@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../Text';
+import { createUseStyles } from '../theme/createUseStyles';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/scales';
+import { Touchable } from '../Touchable';
+import { useAnnouncement } from '../useAnnouncement';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+// Clears the tab bar or a screen's footer button.
+const BOTTOM_OFFSET = 78;
+
+/** The panel of `showToast`. It calls `onChange(null)` to be removed. */
+export function Toast({ toast, onChange }) {
+  const { message, actionLabel, onAction } = toast;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  useAnnouncement(message);
+  useEffect(() => {
+    const durationMs = onAction ? DURATION_WITH_ACTION_MS : DURATION_MS;
+    const timeoutId = setTimeout(() => onChange(null), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [onAction, onChange]);
+
+  function handleAction() {
+    onChange(null);
+    onAction();
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.area}>
+      <View style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <Text role="alert" variant="bodyMedium" color="onPrimary" style={styles.message}>
+          {message}
+        </Text>
+        {onAction && (
+          <Touchable onPress={handleAction} style={styles.action}>
+            <Text variant="bodyStrong" color="onPrimary" style={styles.actionLabel}>
+              {actionLabel}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createUseStyles(colors => ({
+  area: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.button,
+    backgroundColor: colors.primary,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
+  },
+  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  action: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

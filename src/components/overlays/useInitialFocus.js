@@ -1,0 +1,18 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { MOTION_DURATION_MS } from '../theme/scales';
+
+/** Returns a ref for the element that takes screen reader focus once its overlay has opened. */
+export function useInitialFocus() {
+  const ref = useRef(null);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => AccessibilityInfo.sendAccessibilityEvent?.(ref.current, 'focus'),
+      MOTION_DURATION_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return ref;
+}

@@ -1,0 +1,3 @@
+export const projectTabs = {};
+
+export const projectRoutes = [];

@@ -1,0 +1,3 @@
+export const settingsTabs = {};
+
+export const settingsRoutes = [];
