@@ -23,7 +23,7 @@ export async function preparePhoto(files, projectId, { image, lightingReference 
 export async function addPhoto({ stores, files }, projectId, source) {
   if (!canAddPhoto(stores.projects.getState(), projectId)) {
     throw new AppError('photoLimitReached', `Project ${projectId} has ${MAX_PHOTO_COUNT} photos`, {
-      details: { count: MAX_PHOTO_COUNT },
+      details: { limit: MAX_PHOTO_COUNT },
     });
   }
   const photo = await preparePhoto(files, projectId, source);
