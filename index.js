@@ -1,0 +1,15 @@
+import 'react-native-gesture-handler';
+// Defines crypto.getRandomValues, which uuid needs and Hermes lacks.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/createNativeServices';
+
+const services = createNativeServices();
+
+function NativeApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);
