@@ -27,7 +27,7 @@ const LAYER_ZONES = [
   ...SCREEN_DIRECTORIES.map(name => ({
     target: `./src/screens/${name}`,
     from: './src/screens',
-    except: [`./${name}`, './shared'],
+    except: [...new Set([`./${name}`, './shared'])],
   })),
   { target: './src/App.js', from: './src/services' },
   { target: './src', from: ['./dev', './test', './scripts'] },
