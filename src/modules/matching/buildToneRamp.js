@@ -6,17 +6,18 @@ import { getPaintType } from '../catalog/paintType';
 import { createToneRgb, createToneTargets } from './toneTargets';
 
 const CANDIDATE_COUNT = 40;
-const STEP_TOLERANCE = { maximumDeltaE: 12, maximumHueDistance: 22 };
+const STEP_TOLERANCE = { maximumDeltaE: 12, maximumHueDistance: 22, discontinuedPenalty: 2 };
 // A wash is translucent and its swatch is only a guide, so its tolerance is wider.
-const WASH_TOLERANCE = { maximumDeltaE: 25, maximumHueDistance: 40 };
+const WASH_TOLERANCE = { maximumDeltaE: 25, maximumHueDistance: 40, discontinuedPenalty: 8 };
 const HUE_PENALTY_PER_DEGREE = 0.15;
 // Below this OKLCH chroma a hue angle is barely visible, and it counts in proportion.
 const FULL_HUE_CHROMA = 0.05;
 // In L*: two steps any closer look like the same paint on a model.
 const MINIMUM_LIGHTNESS_GAP = 4;
 const WASH_LIGHTNESS_RATIO = 0.6;
-// In L*: a wash at least this dark suits even a black base.
-const DARK_WASH_LIGHTNESS = 25;
+const MINIMUM_WASH_LIGHTNESS = 0.24;
+// In L*. A swatch shows a wash over white, so one at least this dark shades even a dark base.
+const DARK_WASH_LIGHTNESS = 42;
 
 function computeVisibleHueDistance(target, paint) {
   const { chroma, hue } = convertRgbToOklch(paint.rgb);
@@ -31,7 +32,10 @@ function findFairPaint(rankPaints, targetRgb, tolerance, isEligible) {
     .filter(({ paint, deltaE }) => deltaE <= tolerance.maximumDeltaE && isEligible(paint))
     .map(match => ({ ...match, hueDistance: computeVisibleHueDistance(target, match.paint) }))
     .filter(({ hueDistance }) => hueDistance <= tolerance.maximumHueDistance);
-  const computeCost = ({ deltaE, hueDistance }) => deltaE + HUE_PENALTY_PER_DEGREE * hueDistance;
+  const computeCost = ({ paint, deltaE, hueDistance }) =>
+    deltaE +
+    HUE_PENALTY_PER_DEGREE * hueDistance +
+    (paint.discontinued ? tolerance.discontinuedPenalty : 0);
   return minBy(candidates, computeCost)?.paint ?? null;
 }
 
@@ -53,7 +57,11 @@ function fillSteps(rankPaints, targets, baseLightness, sign) {
 
 function findWash(rankWashes, source, steps) {
   const { lightness } = convertRgbToOklch(source.rgb);
-  const targetRgb = createToneRgb(source.rgb, lightness * WASH_LIGHTNESS_RATIO);
+  const washLightness = Math.max(
+    lightness * WASH_LIGHTNESS_RATIO,
+    Math.min(lightness, MINIMUM_WASH_LIGHTNESS),
+  );
+  const targetRgb = createToneRgb(source.rgb, washLightness);
   const isEligible = paint =>
     paint.lab.L < Math.max(source.lab.L, DARK_WASH_LIGHTNESS) &&
     !steps.some(step => step.paint === paint);

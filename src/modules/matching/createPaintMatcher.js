@@ -1,6 +1,7 @@
 import { getPaintType } from '../catalog/paintType';
+import { createColorIndex } from './createColorIndex';
 import { filterPaints } from './filterPaints';
-import { createLightnessIndex, findNearestPaints } from './lightnessIndex';
+import { findNearestPaints } from './findNearestPaints';
 
 const DEFAULT_MATCH_LIMIT = 20;
 const DEFAULT_EQUIVALENT_LIMIT = 10;
@@ -22,8 +23,7 @@ export function createPaintMatcher(paints) {
 
   function getIndex(filter) {
     const filterKey = JSON.stringify(filter);
-    const index =
-      indexByFilterKey.get(filterKey) ?? createLightnessIndex(filterPaints(paints, filter));
+    const index = indexByFilterKey.get(filterKey) ?? createColorIndex(filterPaints(paints, filter));
     indexByFilterKey.delete(filterKey);
     indexByFilterKey.set(filterKey, index);
     if (indexByFilterKey.size > MAXIMUM_CACHED_INDEX_COUNT) {

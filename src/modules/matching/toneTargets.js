@@ -1,16 +1,19 @@
+import clamp from 'lodash/clamp';
 import { convertOklchToRgb, convertRgbToOklch } from '../../utils/color/oklch';
 
-// Lightness values are OKLCH, in 0-1. The darkest is about that of a black paint.
-const DARKEST_LIGHTNESS = 0.18;
-const LIGHTEST_LIGHTNESS = 0.99;
+// Lightness values are OKLCH, in 0-1.
+const BLACK_LIGHTNESS = 0.17;
+const WHITE_LIGHTNESS = 0.99;
+// Any lighter, and the highlight of a vivid color has no hue left.
+const PALEST_TINT_LIGHTNESS = 0.95;
+const VIVID_CHROMA = 0.08;
 const PREFERRED_STEP = 0.1;
-const MINIMUM_STEP = 0.055;
-// Adding white to a paint lowers its chroma by about this fraction per unit of lightness.
-const HIGHLIGHT_CHROMA_LOSS = 1;
+const MINIMUM_STEP = 0.05;
 
+/** A shade keeps the source's saturation, and a highlight loses chroma as if white were added. */
 function computeChromaAt(source, lightness) {
   if (lightness < source.lightness) return (source.chroma * lightness) / source.lightness;
-  return source.chroma * (1 - HIGHLIGHT_CHROMA_LOSS * (lightness - source.lightness));
+  return source.chroma * (1 - (lightness - source.lightness));
 }
 
 /** Returns the color of `rgb`'s OKLCH hue at another `lightness`. */
@@ -19,13 +22,12 @@ export function createToneRgb(rgb, lightness) {
   return convertOklchToRgb({ ...source, lightness, chroma: computeChromaAt(source, lightness) });
 }
 
-function createTargets(rgb, roles, availableRange, sign) {
-  const { lightness } = convertRgbToOklch(rgb);
-  const stepCount = Math.min(roles.length, Math.floor(Math.max(0, availableRange) / MINIMUM_STEP));
-  const step = Math.min(PREFERRED_STEP, availableRange / stepCount);
+function createTargets(rgb, roles, startLightness, range) {
+  const stepCount = Math.min(roles.length, Math.floor(Math.abs(range) / MINIMUM_STEP));
+  const step = clamp(range / stepCount, -PREFERRED_STEP, PREFERRED_STEP);
   return roles.slice(0, stepCount).map((role, index) => ({
     role,
-    targetRgb: createToneRgb(rgb, lightness + sign * step * (index + 1)),
+    targetRgb: createToneRgb(rgb, startLightness + step * (index + 1)),
   }));
 }
 
@@ -34,14 +36,14 @@ function createTargets(rgb, roles, availableRange, sign) {
  * or white the steps get smaller, and then fewer.
  */
 export function createToneTargets(rgb) {
-  const { lightness } = convertRgbToOklch(rgb);
+  const { lightness, chroma } = convertRgbToOklch(rgb);
+  const lightestLightness = chroma < VIVID_CHROMA ? WHITE_LIGHTNESS : PALEST_TINT_LIGHTNESS;
+  // OKLCH spends its lowest range on values that all look black, so steps start above it.
+  const startLightness = Math.max(lightness, BLACK_LIGHTNESS);
+  const shadeRange = BLACK_LIGHTNESS - startLightness;
+  const highlightRange = Math.max(0, lightestLightness - startLightness);
   return {
-    shades: createTargets(rgb, ['shade', 'deepShade'], lightness - DARKEST_LIGHTNESS, -1),
-    highlights: createTargets(
-      rgb,
-      ['highlight', 'edgeHighlight'],
-      LIGHTEST_LIGHTNESS - lightness,
-      1,
-    ),
+    shades: createTargets(rgb, ['shade', 'deepShade'], startLightness, shadeRange),
+    highlights: createTargets(rgb, ['highlight', 'edgeHighlight'], startLightness, highlightRange),
   };
 }

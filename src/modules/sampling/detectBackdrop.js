@@ -15,18 +15,20 @@ function computeMedianLab(cells) {
   return { L, a, b };
 }
 
+/** Returns one flag per cell index: 1 where smooth steps lead to the cell from a seed. */
 function floodFill(grid, seedCells) {
-  const filledCells = new Set(seedCells);
+  const filledFlags = new Uint8Array(grid.cells.length);
+  for (const cell of seedCells) filledFlags[cell.index] = 1;
   const pendingCells = [...seedCells];
   while (pendingCells.length > 0) {
     const cell = pendingCells.pop();
     getAdjacentCells(grid, cell).forEach(adjacentCell => {
-      if (filledCells.has(adjacentCell) || !isSmoothStep(cell, adjacentCell)) return;
-      filledCells.add(adjacentCell);
+      if (filledFlags[adjacentCell.index] || !isSmoothStep(cell, adjacentCell)) return;
+      filledFlags[adjacentCell.index] = 1;
       pendingCells.push(adjacentCell);
     });
   }
-  return filledCells;
+  return filledFlags;
 }
 
 /**
@@ -37,13 +39,14 @@ export function detectBackdrop(imageGrid) {
   const borderCells = imageGrid.cells.filter(cell => getAdjacentCells(imageGrid, cell).length < 4);
   const borderLab = computeMedianLab(borderCells);
   const seedCells = borderCells.filter(cell => isSimilar(cell.lab, borderLab));
-  const filledCells = floodFill(imageGrid, seedCells);
+  const filledFlags = floodFill(imageGrid, seedCells);
 
   function isBackdrop(cell) {
     // The first test covers gaps that the subject encloses, which the fill cannot reach.
     if (isSimilar(cell.lab, borderLab)) return true;
     const imageCell = getCellAt(imageGrid, cell);
-    const isFilledAndSimilar = other => filledCells.has(other) && isSimilar(cell.lab, other.lab);
+    const isFilledAndSimilar = other =>
+      filledFlags[other.index] === 1 && isSimilar(cell.lab, other.lab);
     return (
       isFilledAndSimilar(imageCell) ||
       getAdjacentCells(imageGrid, imageCell).some(isFilledAndSimilar)

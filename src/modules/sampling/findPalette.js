@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import orderBy from 'lodash/orderBy';
 import { convertRgbToOklch } from '../../utils/color/oklch';
 import { mapInBatches } from '../../utils/mapInBatches';
+import { waitForNextTask } from '../../utils/waitForNextTask';
 import { clusterCells } from './clusterCells';
 import { detectBackdrop } from './detectBackdrop';
 import { isOnEdge } from './isOnEdge';
@@ -78,6 +79,7 @@ export async function findPalette(image, { region, lightingReference, onProgress
   // The backdrop is judged on the whole image: the border of a zoomed view may be all subject.
   const imageGrid = await sampleGrid(image, imageRegion, lightingReference, trackStage(0));
   const isBackdrop = detectBackdrop(imageGrid);
+  await waitForNextTask();
   const grid = isZoomed
     ? await sampleGrid(image, visibleRegion, lightingReference, trackStage(1))
     : imageGrid;
@@ -90,7 +92,7 @@ export async function findPalette(image, { region, lightingReference, onProgress
   const clusters = await mapInBatches(
     clusterCells(subjectCells),
     cells => ({ cells, pinCell: selectPinCell(grid, cells) }),
-    { batchSize: 2, onProgress: trackStage(stageCount - 1) },
+    { batchSize: 1, onProgress: trackStage(stageCount - 1) },
   );
   const colors = selectMainColors(mergeShadedClusters(grid, clusters), subjectCells.length);
   return colors.map(({ pinCell: { x, y, rgb } }) => ({ x, y, rgb }));

@@ -2,11 +2,12 @@
 
 const { abs, atan2, cos, exp, sin, sqrt, PI } = Math;
 const DEGREE = PI / 180;
+const MIDPOINT_CHROMA_POWER = 25 ** 7;
 
 /** Rises from 0 for a neutral color to 1 for a vivid one. */
 function computeChromaFactor(chroma) {
   const power = chroma ** 7;
-  return sqrt(power / (power + 25 ** 7));
+  return sqrt(power / (power + MIDPOINT_CHROMA_POWER));
 }
 
 function computeHueAngle(a, b) {
