@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1" />
     <title>Paintloupe</title>
-    <link rel="icon" href="./icon.svg" />
+    <link rel="icon" href="../assets/icon/icon.svg" />
     <link rel="stylesheet" href="./fonts.css" />
     <link rel="stylesheet" href="./app/app.css" />
   </head>

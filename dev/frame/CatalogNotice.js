@@ -6,7 +6,7 @@ export function CatalogNotice() {
 
   return (
     <p className="notice" role="status">
-      <strong>Running on the sample catalog.</strong>{' '}
+      <strong>Running on the sample catalog.</strong>
       {fullCatalogUrl ? (
         <a href="./">Use the full catalog</a>
       ) : (

@@ -1,4 +1,4 @@
-import iconUrl from '../icon.svg';
+import iconUrl from '../../assets/icon/icon.svg';
 import { CatalogNotice } from './CatalogNotice';
 import { DEVICES } from './DeviceFrame';
 

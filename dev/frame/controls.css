@@ -23,6 +23,7 @@
   }
   header img {
     width: 44px;
+    border-radius: 10px;
   }
   h1 {
     margin: 0;
@@ -40,6 +41,10 @@
     border-radius: 12px;
     color: light-dark(#8a5400, #f0b454);
     background: #f0b45426;
+  }
+  .notice strong {
+    display: block;
+    font-family: Inter-SemiBold;
   }
 
   fieldset {

@@ -14,6 +14,13 @@ function createAppUrl(options) {
   return `/app.html?${new URLSearchParams(parameters)}`;
 }
 
+/** Runs in the page. A stalled start-up renders nothing. */
+function hasAppStarted() {
+  return location.search.includes('stalledMethod')
+    ? Boolean(window.preview?.services)
+    : Boolean(document.querySelector('#root [role]'));
+}
+
 /** Returns the `app` fixture, which drives the preview by touch. */
 export async function createAppDriver(page, defaultOptions) {
   const i18n = createI18n('en');
@@ -24,9 +31,7 @@ export async function createAppDriver(page, defaultOptions) {
     page.once('pageerror', rejectWithPageError);
     async function waitForRender() {
       await navigate();
-      await page.waitForFunction(() => window.preview?.services, null, {
-        timeout: START_TIMEOUT_MS,
-      });
+      await page.waitForFunction(hasAppStarted, null, { timeout: START_TIMEOUT_MS });
     }
     await Promise.race([waitForRender(), pageError]);
     page.off('pageerror', rejectWithPageError);
