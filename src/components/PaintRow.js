@@ -1,18 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../utils/joinDetails';
+import { PaintTags } from './PaintTags';
 import { Swatch } from './Swatch';
 import { Text } from './Text';
 import { SPACING } from './theme/scales';
 import { Touchable } from './Touchable';
-
-function getTags(paint, t) {
-  return joinDetails(
-    paint.discontinued && t('common.discontinued'),
-    paint.isCustom && t('common.customPaint'),
-    paint.isColorCorrected && t('common.colorCorrected'),
-  );
-}
 
 /**
  * One paint in a list: swatch, name, a secondary line and the paint's tags.
@@ -33,8 +25,6 @@ export function PaintRow({
   style,
   ...props
 }) {
-  const { t } = useTranslation();
-  const tags = getTags(paint, t);
   const content = (
     <>
       <Swatch paint={paint} sampleHex={sampleHex} width={sampleHex ? 60 : 48} />
@@ -47,11 +37,7 @@ export function PaintRow({
             {subtitle}
           </Text>
           {badge}
-          {tags !== '' && (
-            <Text variant="captionMedium" color="textMuted" style={styles.detail}>
-              {tags}
-            </Text>
-          )}
+          <PaintTags paint={paint} />
         </View>
       </View>
       {trailing}

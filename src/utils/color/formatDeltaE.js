@@ -1,0 +1,3 @@
+export function formatDeltaE(deltaE) {
+  return deltaE.toFixed(2);
+}
