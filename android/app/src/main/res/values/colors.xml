@@ -1,6 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
-    <color name="accent">#161616</color>
+    <color name="accent">#808080</color>
     <color name="icon_background">#121212</color>
-    <color name="window_background">#F3F3F3</color>
 </resources>

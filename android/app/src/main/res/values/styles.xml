@@ -1,8 +1,9 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <item name="android:windowBackground">@color/window_background</item>
-        <!-- The text cursor and selection handles. -->
+        <!-- Continues the launch screen until the first React Native frame. -->
+        <item name="android:windowBackground">@color/icon_background</item>
+        <!-- The cursor and selection handles. Mid-grey, because the in-app theme can differ from the system theme. -->
         <item name="colorAccent">@color/accent</item>
         <!-- TextField draws its own background and padding. -->
         <item name="android:editTextBackground">@android:color/transparent</item>
