@@ -22,3 +22,7 @@ export function getOwnedQuantity(state, paintId) {
 export function getOwnedPaintIds(state) {
   return listOwnedPaintIds(state.items);
 }
+
+export function countOwnedPaints(state, paints) {
+  return paints.filter(paint => getOwnedQuantity(state, paint.id) > 0).length;
+}

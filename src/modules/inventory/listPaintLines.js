@@ -1,6 +1,9 @@
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import { getTextSortKey } from './sortPaints';
+import { getTextSortKey, sortPaints } from './sortPaints';
+
+const PREVIEW_PAINT_COUNT = 8;
 
 function isCurrentBrushPaint(paint) {
   return paint.isMatchable && !paint.discontinued;
@@ -18,4 +21,15 @@ export function listPaintLines(catalog, brandId) {
     isCurrent: paints.some(isCurrentBrushPaint),
   }));
   return sortBy(lines, [line => !line.isCurrent, line => getTextSortKey(line.name)]);
+}
+
+/** Returns up to 8 of `paints`, evenly spaced in color order, that stand for the whole line. */
+export function selectPreviewPaints(paints) {
+  const coloredPaints = sortPaints(
+    paints.filter(paint => paint.hex),
+    'color',
+  );
+  return chunk(coloredPaints, Math.ceil(coloredPaints.length / PREVIEW_PAINT_COUNT)).map(
+    neighbors => neighbors[Math.floor(neighbors.length / 2)],
+  );
 }

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { buildSearchIndex } from '../catalog/buildSearchIndex';
 import { resolvePaintReference } from '../catalog/paintReference';
 import { querySearchIndex } from '../catalog/querySearchIndex';
+import { groupPaintsByBrand } from './groupPaintsByBrand';
 import { getOwnedQuantity } from './inventorySelectors';
 import { sortPaints } from './sortPaints';
 
@@ -14,6 +15,11 @@ export function listInventoryPaints(inventoryState, catalog, sortKey) {
     return sortPaints(paints, sortKey);
   }
   return sortBy(sortPaints(paints, 'name'), paint => getOwnedQuantity(inventoryState, paint.id));
+}
+
+/** Returns the groupPaintsByBrand groups of `paints`, largest first. */
+export function listInventoryBrands(paints) {
+  return sortBy(groupPaintsByBrand(paints), [group => -group.paints.length, 'brandName']);
 }
 
 /**

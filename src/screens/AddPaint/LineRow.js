@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ColorStrip } from '../../components/ColorStrip';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { RADII } from '../../components/theme/scales';
+import { useStoreState } from '../../modules/app/useStores';
+import { countOwnedPaints } from '../../modules/inventory/inventorySelectors';
+import { selectPreviewPaints } from '../../modules/inventory/listPaintLines';
+
+export function LineRow({ brandId, line }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ownedCount = useStoreState('inventory', state => countOwnedPaints(state, line.paints));
+  const previewPaints = useMemo(() => selectPreviewPaints(line.paints), [line]);
+
+  return (
+    <ListRow
+      label={line.name || t('inventory.addPaint.unnamedLine')}
+      description={t('inventory.ownedCount', { ownedCount, totalCount: line.paints.length })}
+      trailing={
+        <>
+          {previewPaints.length > 0 && (
+            <ColorStrip
+              paints={previewPaints}
+              height={28}
+              borderRadius={RADII.small}
+              style={styles.strip}
+            />
+          )}
+          <Icon icon={ChevronRight} size={18} color="textMuted" />
+        </>
+      }
+      onPress={() => navigation.navigate('PaintChecklist', { brandId, line: line.name })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ strip: { width: '30%' } });

@@ -1,0 +1,64 @@
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { PaintRow } from '../../components/PaintRow';
+import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../components/theme/scales';
+import { useStoreState } from '../../modules/app/useStores';
+import { MAX_QUANTITY } from '../../modules/inventory/inventoryItem';
+import { getInventoryItem } from '../../modules/inventory/inventorySelectors';
+import { joinDetails } from '../../utils/joinDetails';
+import { useItemRemoval } from '../shared/inventory/useItemRemoval';
+import { SwipeToDelete } from './SwipeToDelete';
+import { useItemActions } from './useItemActions';
+
+function NotePreview({ note }) {
+  return (
+    <View style={styles.note}>
+      <Icon icon={StickyNote} size={13} color="textMuted" />
+      <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.noteText}>
+        {note}
+      </Text>
+    </View>
+  );
+}
+
+/** Subscribes to its own item, so a stepper tap re-renders this row only. */
+export const InventoryRow = memo(function InventoryRow({ paint, showsBrand }) {
+  const { t } = useTranslation();
+  const item = useStoreState('inventory', state => getInventoryItem(state, paint.id));
+  const setQuantity = useStoreState('inventory', state => state.setQuantity);
+  const itemActions = useItemActions(paint);
+  const removeItem = useItemRemoval();
+  if (!item) return null;
+
+  return (
+    <SwipeToDelete itemKey={paint.id} onDelete={() => removeItem(paint)}>
+      <PaintRow
+        paint={paint}
+        subtitle={joinDetails(showsBrand && paint.brandName, paint.line, paint.sku)}
+        badge={item.note !== '' && <NotePreview note={item.note} />}
+        isMuted={item.quantity === 0}
+        action={
+          <Stepper
+            label={t('inventory.quantityOf', { name: paint.name })}
+            value={item.quantity}
+            max={MAX_QUANTITY}
+            onChange={quantity => setQuantity(paint, quantity)}
+          />
+        }
+        style={styles.row}
+        {...itemActions}
+      />
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingRight: SPACING.md },
+  note: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  noteText: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import partition from 'lodash/partition';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GroupedList } from '../../components/GroupedList';
+import { NavigationHeader } from '../../components/NavigationHeader';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SPACING } from '../../components/theme/scales';
+import { useCatalog } from '../../modules/app/useCatalog';
+import { sortPaints } from '../../modules/inventory/sortPaints';
+import { joinDetails } from '../../utils/joinDetails';
+import { useListColumnCount } from '../shared/inventory/useListColumnCount';
+import { ChecklistActions } from './ChecklistActions';
+import { ChecklistRow } from './ChecklistRow';
+
+const SORT_KEYS = ['name', 'sku', 'color'];
+
+/** Every paint of one line, with one tap to own it. */
+export function PaintChecklistScreen({ route }) {
+  const { brandId, line } = route.params;
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const columnCount = useListColumnCount();
+  const [sortKey, setSortKey] = useState('name');
+  const brand = catalog.getBrands().find(({ id }) => id === brandId);
+
+  const groups = useMemo(() => {
+    const paints = catalog
+      .getAllPaints()
+      .filter(paint => paint.brandId === brandId && paint.line === line);
+    const [discontinuedPaints, currentPaints] = partition(
+      sortPaints(paints, sortKey),
+      'discontinued',
+    );
+    return [
+      { key: 'current', title: t('inventory.checklist.current'), items: currentPaints },
+      { key: 'discontinued', title: t('common.discontinued'), items: discontinuedPaints },
+    ]
+      .filter(group => group.items.length > 0)
+      .map(group => ({ ...group, action: <ChecklistActions paints={group.items} /> }));
+  }, [catalog, brandId, line, sortKey, t]);
+
+  return (
+    <Screen
+      isWide
+      isScrollable={false}
+      header={<NavigationHeader title={joinDetails(brand?.name, line)} />}
+    >
+      <SegmentedControl
+        label={t('inventory.sortBy')}
+        options={SORT_KEYS.map(value => ({ value, label: t(`inventory.sortKeys.${value}`) }))}
+        value={sortKey}
+        onChange={setSortKey}
+        style={styles.sortControl}
+      />
+      <GroupedList
+        key={sortKey}
+        groups={groups}
+        columnCount={columnCount}
+        renderItem={paint => <ChecklistRow paint={paint} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sortControl: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
+});

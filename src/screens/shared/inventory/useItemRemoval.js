@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '../../../components/overlays/useOverlays';
+import { useStores } from '../../../modules/app/useStores';
+
+/** Returns `removeItem(paint)`, which deletes the inventory item and offers Undo in a toast. */
+export function useItemRemoval() {
+  const { t } = useTranslation();
+  const { showToast } = useOverlays();
+  const { inventory } = useStores();
+
+  return function removeItem(paint) {
+    const item = inventory.getState().removeItem(paint.id);
+    if (!item) return;
+    showToast({
+      message: t('inventory.removed', { name: paint.name }),
+      actionLabel: t('common.undo'),
+      onAction: () => inventory.getState().restoreItem(item),
+    });
+  };
+}
