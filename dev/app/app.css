@@ -40,6 +40,7 @@ textarea {
   display: flex;
   align-items: center;
   font-family: Inter-SemiBold;
+  color: transparent;
   mask-image: linear-gradient(#000, #000);
   -webkit-mask-clip: text;
 }

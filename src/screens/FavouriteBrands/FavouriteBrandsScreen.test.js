@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestStores } from '../../../test/createTestStores';
+import { PRO_ACRYL_COAL_BLACK } from '../../../test/fixtures/paints';
 import { renderApp } from '../../../test/renderApp';
 
 async function openFavouriteBrands() {
@@ -19,7 +20,7 @@ test('toggled brands are stored', async () => {
     'vallejo',
     'army-painter',
     'ak-interactive',
-    'pro-acryl',
+    PRO_ACRYL_COAL_BLACK.brandId,
   ]);
 });
 

@@ -23,8 +23,8 @@ export function AboutSection() {
         icon={BookOpen}
         label={t('settings.catalog')}
         description={joinDetails(
-          catalogMeta.version,
           t('settings.productCount', { count: catalogMeta.paintCount }),
+          catalogMeta.version,
         )}
       />
       <ListRow icon={Mail} label={t('settings.feedback.send')} onPress={sendFeedback} />

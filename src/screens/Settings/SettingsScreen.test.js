@@ -53,7 +53,7 @@ test('the catalog row shows the version and the product count', async () => {
 
   await renderApp({ services, tab: 'Settings' });
 
-  expect(screen.getByText(`sample · ${catalog.getAllPaints().length} products`)).toBeOnTheScreen();
+  expect(screen.getByText(`${catalog.getAllPaints().length} products · sample`)).toBeOnTheScreen();
 });
 
 test('Send feedback opens a mail draft that holds the version', async () => {
