@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { createCategoryFieldsSchema } from './category';
-import { assignSortOrder, getNextSortOrder } from './sortOrder';
+import { getNextSortOrder, moveItem, sortBySortOrder } from './sortOrder';
 
 /** `addCategory` and `renameCategory` throw a ValiError for an empty, long or duplicate name. */
 export function createCategoriesStore() {
@@ -27,8 +27,15 @@ export function createCategoriesStore() {
       });
     },
 
-    reorderCategories(orderedIds) {
-      set({ categories: assignSortOrder(get().categories, orderedIds) });
+    moveCategory(categoryId, toIndex) {
+      const categories = sortBySortOrder(get().categories);
+      const fromIndex = categories.findIndex(category => category.id === categoryId);
+      set({
+        categories: moveItem(categories, fromIndex, toIndex).map((category, sortOrder) => ({
+          ...category,
+          sortOrder,
+        })),
+      });
     },
 
     /** Use `deleteCategory`, which also updates the projects of the category. */

@@ -34,11 +34,11 @@ test('renameCategory accepts another case of the current name', () => {
   expect(getNames(store)).toEqual(['Army']);
 });
 
-test('reorderCategories stores the given order', () => {
+test('moveCategory moves a category to the given index', () => {
   const store = createCategoriesStore();
-  const [first, second] = ['Army', 'Busts'].map(store.getState().addCategory);
+  const [first] = ['Army', 'Busts'].map(store.getState().addCategory);
 
-  store.getState().reorderCategories([second.id, first.id]);
+  store.getState().moveCategory(first.id, 1);
 
   expect(getNames(store)).toEqual(['Busts', 'Army']);
 });

@@ -9,14 +9,6 @@ export function getNextSortOrder(records) {
   return records.reduce((next, record) => Math.max(next, record.sortOrder + 1), 0);
 }
 
-/** Sets `sortOrder` to the index in `orderedIds`. Records that it does not list are unchanged. */
-export function assignSortOrder(records, orderedIds) {
-  const indexById = new Map(orderedIds.map((id, index) => [id, index]));
-  return records.map(record =>
-    indexById.has(record.id) ? { ...record, sortOrder: indexById.get(record.id) } : record,
-  );
-}
-
 /** Returns a copy of `items` with the item at `fromIndex` moved to `toIndex`, which is clamped. */
 export function moveItem(items, fromIndex, toIndex) {
   const movedItems = [...items];

@@ -15,11 +15,11 @@ import {
   projectFieldsSchema,
 } from '../../../modules/projects/project';
 import { filterProjects } from '../../../modules/projects/projectSelectors';
+import { translateError } from '../translateError';
 import { DraftPreview } from './DraftPreview';
 import { EntryFields } from './EntryFields';
 import { FormTextField } from './FormTextField';
 import { ProjectChoice } from './ProjectChoice';
-import { translatePhotoError } from './translatePhotoError';
 
 const existingProjectSchema = entryFieldsSchema;
 const newProjectSchema = v.object({
@@ -34,7 +34,7 @@ export function AddToProjectForm({ drafts, onSave }) {
   const projects = filterProjects(allProjects, { status: 'active' });
   // Adding to a project renews its `updatedAt`, so the first one is the one used last.
   const [project, setProject] = useState(projects[0] ?? null);
-  const [saveError, setSaveError] = useState(null);
+  const [errorMessage, setErrorMessage] = useState(null);
   const hasLabelField = drafts.length === 1;
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(project ? existingProjectSchema : newProjectSchema),
@@ -49,7 +49,7 @@ export function AddToProjectForm({ drafts, onSave }) {
         drafts.map(draft => ({ ...draft, ...fields })),
       );
     } catch (error) {
-      setSaveError(error);
+      setErrorMessage(translateError(t, error, 'projects'));
     }
   }
 
@@ -71,9 +71,7 @@ export function AddToProjectForm({ drafts, onSave }) {
         </View>
       )}
       <EntryFields control={control} projectId={project?.id} hasLabelField={hasLabelField} />
-      {saveError && (
-        <Banner tone="danger" message={translatePhotoError(t, saveError)} style={styles.inset} />
-      )}
+      {errorMessage && <Banner tone="danger" message={errorMessage} style={styles.inset} />}
       <Button
         label={
           project

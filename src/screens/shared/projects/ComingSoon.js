@@ -3,13 +3,13 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { TitleHeader } from '../../../components/TitleHeader';
-import { useStoreState } from '../../../modules/app/useStores';
+import { useSetting } from '../useSetting';
 import { SwatchFan } from './SwatchFan';
 
 /** Replaces a tab while `projectsEnabled` is off. */
 export function ComingSoon({ title, message }) {
   const { t } = useTranslation();
-  const updateSettings = useStoreState('settings', state => state.updateSettings);
+  const [, setProjectsEnabled] = useSetting('projectsEnabled');
   return (
     <Screen isWide header={<TitleHeader title={title} />}>
       <EmptyState
@@ -20,7 +20,7 @@ export function ComingSoon({ title, message }) {
         <Button
           label={t('projects.comingSoon.enable')}
           variant="secondary"
-          onPress={() => updateSettings({ projectsEnabled: true })}
+          onPress={() => setProjectsEnabled(true)}
         />
       </EmptyState>
     </Screen>

@@ -10,8 +10,11 @@ import { SPACING } from '../../../components/theme/scales';
 import { useServices } from '../../../modules/app/useServices';
 import { getPhotoPath } from '../../../modules/projects/photoFiles';
 
-/** Draws a project photo to fill `style`, or a placeholder if there is none or its file is gone. */
-export function PhotoImage({ photo, isCompact, style }) {
+/**
+ * Draws a project photo with `children` over it, or a placeholder if there is no photo or its file
+ * is missing. The image fills `style` unless `imageStyle` positions it.
+ */
+export function PhotoImage({ photo, isCompact, style, imageStyle, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { files } = useServices();
@@ -30,11 +33,12 @@ export function PhotoImage({ photo, isCompact, style }) {
           resizeMethod="resize"
           resizeMode="cover"
           onError={() => setFailedFileName(photo.fileName)}
-          style={styles.image}
+          style={[styles.image, imageStyle]}
         />
       ) : (
         <Icon icon={isMissing ? ImageOff : ImageIcon} size={22} color="textMuted" />
       )}
+      {!isMissing && children}
       {isMissing && !isCompact && (
         <Text variant="caption" color="textMuted" style={styles.message}>
           {t('projects.photos.missing')}

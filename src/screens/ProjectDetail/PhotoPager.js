@@ -1,0 +1,67 @@
+import clamp from 'lodash/clamp';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { MEDIA_COLORS } from '../../components/theme/colors';
+import { RADII, SPACING } from '../../components/theme/scales';
+import { getPhotoPins } from '../../modules/projects/paletteGroups';
+import { PinnedPhoto } from './PinnedPhoto';
+
+/** The project's photos with their pins, one per page. `frame` is `{width, height}`. */
+export function PhotoPager({ photos, groups, frame }) {
+  const { t } = useTranslation();
+  const [pageIndex, setPageIndex] = useState(0);
+
+  function handleScroll({ nativeEvent }) {
+    setPageIndex(Math.round(nativeEvent.contentOffset.x / frame.width));
+  }
+
+  return (
+    <View style={frame}>
+      <FlatList
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={photos}
+        extraData={groups}
+        // Only the neighbors of the visible photo are decoded.
+        initialNumToRender={1}
+        windowSize={3}
+        getItemLayout={(_, index) => ({ index, length: frame.width, offset: index * frame.width })}
+        onScroll={handleScroll}
+        renderItem={({ item, index }) => (
+          <PinnedPhoto
+            photo={item}
+            number={index + 1}
+            pins={getPhotoPins(groups, item.id)}
+            frame={frame}
+          />
+        )}
+      />
+      {photos.length > 1 && (
+        <View aria-hidden style={styles.position}>
+          <Text variant="captionStrong" color={MEDIA_COLORS.foreground}>
+            {t('projects.photos.position', {
+              number: clamp(pageIndex + 1, 1, photos.length),
+              photoCount: photos.length,
+            })}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: {
+    position: 'absolute',
+    right: SPACING.md,
+    bottom: SPACING.md,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: MEDIA_COLORS.control,
+    pointerEvents: 'none',
+  },
+});
