@@ -5,8 +5,8 @@ import { TextInput } from './TextInput';
 import { createUseStyles } from './theme/createUseStyles';
 import { RADII, SPACING } from './theme/scales';
 
-/** A labelled input with its hint or error below it. Other props go to the TextInput. */
-export function TextField({ label, hint, error, onBlur, style, ...props }) {
+/** A labelled input, with `trailing` beside it and its hint or error below. Takes TextInput props. */
+export function TextField({ label, hint, error, trailing, onBlur, style, ...props }) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -20,19 +20,22 @@ export function TextField({ label, hint, error, onBlur, style, ...props }) {
       <Text aria-hidden variant="captionStrong" color="textMuted">
         {label}
       </Text>
-      <TextInput
-        aria-label={label}
-        onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
-        style={[
-          styles.input,
-          props.multiline && styles.multiline,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
-          style,
-        ]}
-        {...props}
-      />
+      <View style={styles.row}>
+        <TextInput
+          aria-label={label}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            isFocused && styles.focused,
+            Boolean(error) && styles.invalid,
+            style,
+          ]}
+          {...props}
+        />
+        {trailing}
+      </View>
       {Boolean(error) && (
         <Text role="alert" aria-live="polite" variant="caption" color="danger">
           {error}
@@ -49,7 +52,10 @@ export function TextField({ label, hint, error, onBlur, style, ...props }) {
 
 const useStyles = createUseStyles(colors => ({
   field: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: 48,
     paddingHorizontal: SPACING.md,
     borderWidth: 1.5,

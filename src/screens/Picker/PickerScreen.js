@@ -1,8 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
-import { TitleHeader } from '../../components/TitleHeader';
+import { useIsFocused } from '@react-navigation/native';
+import { useBackButton } from '../../components/useBackButton';
+import { HexPicker } from './HexPicker';
+import { PhotoPicker } from './PhotoPicker';
+import { SourceChooser } from './SourceChooser';
+import { usePickerSource } from './usePickerSource';
 
-export function PickerScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<TitleHeader title={t('common.tabs.picker')} />} />;
+/** The Picker tab. The params `{projectId, photoId}` open that project photo. */
+export function PickerScreen({ route }) {
+  const { source, openPhoto, openHex, closeSource } = usePickerSource(route.params);
+  useBackButton(closeSource, useIsFocused() && source !== null);
+
+  if (!source) return <SourceChooser onOpenPhoto={openPhoto} onOpenHex={openHex} />;
+  if (source.hex) return <HexPicker hex={source.hex} onClose={closeSource} />;
+  return <PhotoPicker key={source.image.path} source={source} onClose={closeSource} />;
 }

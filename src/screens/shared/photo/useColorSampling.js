@@ -1,5 +1,6 @@
 import { useOverlays } from '../../../components/overlays/useOverlays';
 import { useServices } from '../../../modules/app/useServices';
+import { removeTemporaryPath } from '../../../modules/storage/temporaryDirectory';
 import { ColorSampler } from '../sampling/ColorSampler';
 import { usePhotoSource } from './usePhotoSource';
 
@@ -17,7 +18,7 @@ export function useColorSampling() {
         <ColorSampler image={image} onSelect={close} onClose={() => close()} />
       ),
     });
-    await files.remove(image.path);
+    await removeTemporaryPath(files, image.path);
     return hex;
   };
 }

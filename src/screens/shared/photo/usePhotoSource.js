@@ -3,6 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../../components/overlays/useOverlays';
 import { useServices } from '../../../modules/app/useServices';
+import { removeTemporaryPath } from '../../../modules/storage/temporaryDirectory';
 import { translateError } from '../translateError';
 import { PhotoCapture } from './PhotoCapture';
 
@@ -44,7 +45,7 @@ export function usePhotoSource() {
       return await imageDecoder.decodeImage(path);
     } finally {
       // The original can hold GPS data.
-      await files.remove(path);
+      await removeTemporaryPath(files, path);
     }
   }
 

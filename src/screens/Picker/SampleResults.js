@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../components/theme/scales';
+import { ColorResults } from '../shared/results/ColorResults';
+import { SampleHeader } from '../shared/sampling/SampleHeader';
+
+/** A sample's values above its matches, shades and mixes. */
+export function SampleResults({ sample, matchFilter, photo, isCompact }) {
+  return (
+    <View style={styles.results}>
+      <SampleHeader color={sample.color} uncorrectedHex={sample.uncorrectedHex} />
+      <ColorResults source={sample} matchFilter={matchFilter} photo={photo} isCompact={isCompact} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ results: { gap: SPACING.sm } });
