@@ -43,6 +43,8 @@ export function convertReleasesToPaint(releases, brand) {
   const name = formatName(newest);
   const sku = formatSku(newest, brand.id);
   const hex = releases.map(release => getHex(release, brand.id)).find(Boolean) ?? null;
+  // The record keeps the source's `hex`, so that validation sees a malformed one.
+  const { rgb, lab } = createColorFromHex(hex);
   const formerIds = uniq(
     releases.flatMap(release => [release.id, ...(release.formerIds ?? [])]),
   ).filter(formerId => formerId !== id);
@@ -54,7 +56,9 @@ export function convertReleasesToPaint(releases, brand) {
     line: formatLine(newest, brand),
     name,
     sku,
-    ...createColorFromHex(hex),
+    hex,
+    rgb,
+    lab,
     finish: getFinish(newest, brand.id),
     isMatchable: hex !== null && isMatchableProduct(newest, brand.id),
     discontinued: newest.status !== 'current',

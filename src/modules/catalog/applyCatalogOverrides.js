@@ -17,7 +17,14 @@ function appendCustomBrands(brands, customPaints) {
 }
 
 function correctPaintColor(paint, hex) {
-  return { ...paint, ...createColorFromHex(hex), isColorCorrected: true, catalogHex: paint.hex };
+  const wasMissingColor = paint.hex === null && (paint.isCustom || paint.finish !== 'other');
+  return {
+    ...paint,
+    ...createColorFromHex(hex),
+    isMatchable: paint.isMatchable || wasMissingColor,
+    isColorCorrected: true,
+    catalogHex: paint.hex,
+  };
 }
 
 /**

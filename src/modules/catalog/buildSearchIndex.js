@@ -1,8 +1,47 @@
-import { tokenizeText } from '../../utils/text/tokenizeText';
+import { normalizeText } from '../../utils/text/normalizeText';
+import { WORD_SEPARATOR } from './compileSearchQuery';
 
-export function buildSearchIndex(paints) {
-  return paints.map(paint => ({
-    paint,
-    text: ` ${tokenizeText(`${paint.name} ${paint.brandName} ${paint.line} ${paint.sku}`).join(' ')}`,
-  }));
+function isSameLine(first, second) {
+  return (
+    first.line === second.line &&
+    first.brandId === second.brandId &&
+    first.isCustom === second.isCustom
+  );
+}
+
+function splitIntoLines(paints) {
+  const startIndexes = [];
+  paints.forEach((paint, index) => {
+    if (index === 0 || !isSameLine(paint, paints[index - 1])) {
+      startIndexes.push(index);
+    }
+  });
+  return startIndexes.map((start, index) => paints.slice(start, startIndexes[index + 1]));
+}
+
+function formatRow({ name, sku, aliases }) {
+  return [name, sku].concat(aliases).join('\t');
+}
+
+function createSection(paints, brandAliases = '') {
+  const { brandId, brandName, line, isCustom = false } = paints[0];
+  const heading = normalizeText(`${brandName}\t${line}`);
+  const text = normalizeText(paints.map(formatRow).join('\n'));
+  const compactText = [heading, brandAliases, text].join('\n').replace(WORD_SEPARATOR, '');
+  return { brandId, isCustom, paints, heading, brandAliases, text, compactText };
+}
+
+/**
+ * Returns one section per run of paints of the same line. `text` has a row per paint, with the
+ * name, SKU and aliases between tabs; `compactText` lets a substring test rule the section out.
+ * Nothing is tokenized: normalizing a section as one string keeps the build cheap, and the query's
+ * patterns allow for punctuation.
+ */
+export function buildSearchIndex(paints, brands) {
+  const aliasesByBrandId = new Map(
+    brands.map(brand => [brand.id, normalizeText(brand.aliases.join('\t'))]),
+  );
+  return splitIntoLines(paints).map(linePaints =>
+    createSection(linePaints, aliasesByBrandId.get(linePaints[0].brandId)),
+  );
 }

@@ -10,7 +10,13 @@ const CUSTOM_ID_PREFIX = 'custom:';
 
 export const MAX_CUSTOM_TEXT_LENGTH = 80;
 
-const textSchema = v.pipe(v.string(), v.trim(), v.maxLength(MAX_CUSTOM_TEXT_LENGTH, 'tooLong'));
+// Tabs and line breaks become spaces, because they are the search index's separators.
+const textSchema = v.pipe(
+  v.string(),
+  v.transform(text => text.replace(/\s+/g, ' ')),
+  v.trim(),
+  v.maxLength(MAX_CUSTOM_TEXT_LENGTH, 'tooLong'),
+);
 const requiredTextSchema = v.pipe(textSchema, v.nonEmpty('required'));
 
 /** The fields that a painter enters. Issue messages are error codes for screens to translate. */

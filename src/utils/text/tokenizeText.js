@@ -1,17 +1,13 @@
 import { normalizeText } from './normalizeText';
+import { SPELLING_VARIANTS } from './spellingVariants';
 
 const APOSTROPHE = /['`´‘’]/g;
 const SEPARATOR_BETWEEN_DIGITS = /(\d)[.,-](?=\d)/g;
 const WORD = /[a-z0-9\u00d8-\u1fff\u3040-\ud7ff]+/g;
 
-const CANONICAL_SPELLINGS = new Map([
-  ['armour', 'armor'],
-  ['colour', 'color'],
-  ['colours', 'colors'],
-  ['gray', 'grey'],
-  ['matte', 'matt'],
-  ['ocher', 'ochre'],
-]);
+const CANONICAL_SPELLINGS = new Map(
+  SPELLING_VARIANTS.map(([canonical, variant]) => [variant, canonical]),
+);
 
 /**
  * Splits `text` into normalized words. Apostrophes are dropped, a numeric code stays one token and
