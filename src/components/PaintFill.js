@@ -26,6 +26,14 @@ const TRANSLUCENT = {
 };
 const FINISH_GRADIENTS = { metallic: SHEEN, wash: TRANSLUCENT, contrast: TRANSLUCENT };
 
+/** Returns the color at the top left of a PaintFill, for a `paint` that has a color. */
+export function getFillStartHex({ hex, finish }) {
+  const gradient = FINISH_GRADIENTS[finish];
+  if (!gradient) return hex;
+  const [, targetHex, amount] = gradient.stops[0];
+  return blendHex(hex, targetHex, amount);
+}
+
 function Gradient({ hex, gradient }) {
   const gradientId = useId();
   return (

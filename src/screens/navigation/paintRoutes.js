@@ -1,1 +1,7 @@
-export const paintRoutes = [];
+import { PaintDetailScreen } from '../PaintDetail/PaintDetailScreen';
+import { PaintSearchScreen } from '../PaintSearch/PaintSearchScreen';
+
+export const paintRoutes = [
+  { name: 'PaintDetail', component: PaintDetailScreen },
+  { name: 'PaintSearch', component: PaintSearchScreen },
+];

@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+import { ColorResults } from '../shared/results/ColorResults';
+import { useMatchFilter } from '../shared/results/useMatchFilter';
+import { NoColorState } from './NoColorState';
+
+export function PaintResults({ paint }) {
+  const matchFilter = useMatchFilter({ sourcePaint: paint });
+  const source = useMemo(
+    () => ({ color: { hex: paint.hex, rgb: paint.rgb, lab: paint.lab }, paint }),
+    [paint],
+  );
+
+  if (!paint.hex) return <NoColorState paint={paint} />;
+  return <ColorResults source={source} matchFilter={matchFilter} />;
+}
