@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../components/overlays/useOverlays';
 import { useStores } from '../../modules/app/useStores';
+import { HexForm } from '../shared/HexForm';
 import { useColorSampling } from '../shared/photo/useColorSampling';
-import { HexForm } from './HexForm';
 
 /** Returns the ways to change the color of `paint`. Each change shows a toast that offers undo. */
 export function useColorCorrection(paint) {
@@ -34,7 +34,9 @@ export function useColorCorrection(paint) {
   async function enterHex() {
     const hex = await showSheet({
       title: t('results.correction.hexTitle'),
-      renderContent: close => <HexForm currentHex={paint.hex} onSubmit={close} />,
+      renderContent: close => (
+        <HexForm submitLabel={t('picker.useColor')} autoFocus onSubmit={close} />
+      ),
     });
     if (hex) changeOverride(hex);
   }

@@ -5,9 +5,13 @@ import Hash from 'lucide-react-native/icons/hash';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pipette from 'lucide-react-native/icons/pipette';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../components/overlays/useOverlays';
+import { useStoreState } from '../../modules/app/useStores';
+import { getInventoryItem } from '../../modules/inventory/inventorySelectors';
 import { joinDetails } from '../../utils/joinDetails';
+import { useItemRemoval } from '../shared/inventory/useItemRemoval';
 import { useCopyText } from '../shared/useCopyText';
 import { BarcodeList } from './BarcodeList';
 import { useColorCorrection } from './useColorCorrection';
@@ -19,6 +23,8 @@ export function usePaintMenu(paint) {
   const { showActionSheet, showSheet } = useOverlays();
   const copyText = useCopyText();
   const { sampleSwatch, enterHex, resetColor } = useColorCorrection(paint);
+  const removeItem = useItemRemoval();
+  const hasItem = useStoreState('inventory', state => getInventoryItem(state, paint.id) !== null);
   const isCorrectable = !paint.isCustom && !paint.isMissing;
 
   function showBarcodes() {
@@ -61,6 +67,12 @@ export function usePaintMenu(paint) {
           onPress: () => copyText(paint.hex, t('picker.copied', { hex: paint.hex })),
         },
         { label: t('results.barcodes.title'), icon: Barcode, onPress: showBarcodes },
+        hasItem && {
+          label: t('results.detail.removeItem'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: () => removeItem(paint),
+        },
       ],
     });
   };

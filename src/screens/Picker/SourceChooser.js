@@ -13,7 +13,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/scales';
 import { TitleHeader } from '../../components/TitleHeader';
-import { HexForm } from './HexForm';
+import { HexForm } from '../shared/HexForm';
 import { LoupeIllustration } from './LoupeIllustration';
 
 export function SourceChooser({ onOpenPhoto, onOpenHex }) {
@@ -41,7 +41,7 @@ export function SourceChooser({ onOpenPhoto, onOpenHex }) {
         </View>
       </Card>
       <Section title={t('picker.source.withoutPhoto')}>
-        <HexForm onSubmit={onOpenHex} />
+        <HexForm submitLabel={t('picker.source.matchHex')} onSubmit={onOpenHex} />
         <ListRow
           icon={Search}
           label={t('picker.source.findPaint')}

@@ -8,7 +8,8 @@ import { TextField } from '../../components/TextField';
 import { SPACING } from '../../components/theme/scales';
 import { parseHex } from '../../utils/color/hex';
 
-export function HexForm({ onSubmit }) {
+/** A hex code field. `onSubmit` receives `#RRGGBB`, and `submitLabel` names its button. */
+export function HexForm({ submitLabel, autoFocus, onSubmit }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -30,12 +31,13 @@ export function HexForm({ onSubmit }) {
         onSubmitEditing={submitHex}
         autoCapitalize="characters"
         autoCorrect={false}
+        autoFocus={autoFocus}
         enterKeyHint="go"
         trailing={
           <>
             {hex && <Swatch paint={{ hex }} />}
             <IconButton
-              label={t('picker.source.matchHex')}
+              label={submitLabel}
               icon={ArrowRight}
               variant={hex ? 'primary' : 'muted'}
               onPress={submitHex}
