@@ -1,5 +1,5 @@
 import { normalizeText } from '../../utils/text/normalizeText';
-import { WORD_SEPARATOR } from './compileSearchQuery';
+import { WORD_SEPARATORS } from './compileSearchQuery';
 
 function isSameLine(first, second) {
   return (
@@ -20,26 +20,31 @@ function splitIntoLines(paints) {
 }
 
 function formatRow({ name, sku, aliases }) {
-  return [name, sku].concat(aliases).join('\t');
+  return `|${name}|${sku}|${aliases.join('|')}|`;
+}
+
+function removeSeparators(text) {
+  // On Hermes these passes together are faster than one regular expression.
+  return WORD_SEPARATORS.reduce((result, separator) => result.replaceAll(separator, ''), text);
 }
 
 function createSection(paints, brandAliases = '') {
   const { brandId, brandName, line, isCustom = false } = paints[0];
-  const heading = normalizeText(`${brandName}\t${line}`);
+  const heading = normalizeText(`${brandName}|${line}`);
   const text = normalizeText(paints.map(formatRow).join('\n'));
-  const compactText = [heading, brandAliases, text].join('\n').replace(WORD_SEPARATOR, '');
+  const compactText = removeSeparators(`${heading}|${brandAliases}${text}`);
   return { brandId, isCustom, paints, heading, brandAliases, text, compactText };
 }
 
 /**
  * Returns one section per run of paints of the same line. `text` has a row per paint, with the
- * name, SKU and aliases between tabs; `compactText` lets a substring test rule the section out.
+ * name, SKU and aliases between `|` characters; `compactText` lets a substring test rule the section out.
  * Nothing is tokenized: normalizing a section as one string keeps the build cheap, and the query's
  * patterns allow for punctuation.
  */
 export function buildSearchIndex(paints, brands) {
   const aliasesByBrandId = new Map(
-    brands.map(brand => [brand.id, normalizeText(brand.aliases.join('\t'))]),
+    brands.map(brand => [brand.id, normalizeText(brand.aliases.join('|'))]),
   );
   return splitIntoLines(paints).map(linePaints =>
     createSection(linePaints, aliasesByBrandId.get(linePaints[0].brandId)),

@@ -5,10 +5,11 @@ const MAX_WORD_COUNT = 12;
 const MAX_WORD_LENGTH = 40;
 const MIN_VARIANT_PREFIX_LENGTH = 4;
 
-/** May occur between any two characters of a word: "bugmans" finds "Bugman's", "2103" "21-03". */
-export const WORD_SEPARATOR = /[ .,/'`´‘’-]/g;
+/** May occur between any two characters of a query word, so that "2103" finds "21-03". */
+export const WORD_SEPARATORS = [..." .,/&'`´‘’-"];
 
-const PUNCTUATION = '[^a-z0-9\\t\\n]*';
+const OPTIONAL_SEPARATORS = `[${WORD_SEPARATORS.join('')}]*`;
+const PUNCTUATION = '[^a-z0-9|\\n]*';
 
 /** Returns `word` and the regional spellings that it begins: "colou" also stands for "color". */
 function getSpellings(word) {
@@ -20,9 +21,7 @@ function getSpellings(word) {
 }
 
 function createWordSource(word) {
-  const spellings = getSpellings(word).map(spelling =>
-    [...spelling].join(`${WORD_SEPARATOR.source}*`),
-  );
+  const spellings = getSpellings(word).map(spelling => [...spelling].join(OPTIONAL_SEPARATORS));
   return `${/^\d/.test(word) ? '0*' : ''}(?:${spellings.join('|')})`;
 }
 
@@ -45,7 +44,7 @@ function createExactPattern(words) {
     word => createWordSource(word) + (/\d$/.test(word) ? '(?!\\d)' : ''),
   );
   const field = `(?:${PUNCTUATION}(?:${wholeWords.join('|')})){1,${words.length}}${PUNCTUATION}`;
-  return new RegExp(`(?:^|\\t)${field}(?:\\t|$)`, 'm');
+  return new RegExp(`\\|${field}\\|`);
 }
 
 /**

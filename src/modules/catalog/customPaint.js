@@ -10,7 +10,7 @@ const CUSTOM_ID_PREFIX = 'custom:';
 
 export const MAX_CUSTOM_TEXT_LENGTH = 80;
 
-// Tabs and line breaks become spaces, because they are the search index's separators.
+// A line break becomes a space, because it separates the rows of the search index.
 const textSchema = v.pipe(
   v.string(),
   v.transform(text => text.replace(/\s+/g, ' ')),

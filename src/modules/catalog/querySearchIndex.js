@@ -15,7 +15,7 @@ function containsEveryWord({ compactText }, query) {
 }
 
 function getNamePenalty(query, row, needsBrandAlias) {
-  const name = row.split('\t', 1)[0];
+  const name = row.slice(1, row.indexOf('|', 1));
   const startPenalty = query.startPattern.test(name) ? 0 : PENALTIES.notAtNameStart;
   if (query.wordPatterns.every(pattern => pattern.test(name))) {
     return startPenalty;
