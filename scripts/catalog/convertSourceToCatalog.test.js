@@ -90,6 +90,7 @@ test.each([
 
 test.each([
   ['army-painter', { details: { set: 'Speedpaint Set 2.0' } }, 'Speedpaint 2.0'],
+  ['example', { details: { set: 'Enamels (50 ml) - Gloss' } }, 'Enamels - Gloss'],
   ['monument-pro-acryl', { details: { set: 'Pro Acryl 1-Step' } }, '1-Step'],
   [
     'vallejo',

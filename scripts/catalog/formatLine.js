@@ -21,6 +21,8 @@ const LINE_NAMES = {
   vallejo: { 'Arte Deco Colores Fluoresecents': 'Arte Deco Fluorescent' },
 };
 
+const LINE_VOLUME = / \(\d+ ml\)/;
+
 // Each True Metallic Metal name exists in four variants, in blocks of 20 codes from 77.101.
 const TRUE_METALLIC_VARIANTS = ['Light', 'Base', 'Shade', 'Airbrush'];
 
@@ -29,11 +31,11 @@ function getTrueMetallicVariant(productCode) {
   return TRUE_METALLIC_VARIANTS[Math.floor(codeIndex / 20)];
 }
 
-/** Returns the line name as printed on the pot, without a leading brand name. */
+/** Returns the line name as printed on the pot, without the brand name or a volume. */
 export function formatLine({ productCode, details }, brand) {
   if (details.set === 'True Metallic Metal') {
     return `${details.set} ${getTrueMetallicVariant(productCode)}`;
   }
-  const line = LINE_NAMES[brand.id]?.[details.set] ?? details.set;
+  const line = LINE_NAMES[brand.id]?.[details.set] ?? details.set.replace(LINE_VOLUME, '');
   return line.startsWith(`${brand.name} `) ? line.slice(brand.name.length + 1) : line;
 }
