@@ -1,9 +1,10 @@
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
-import { waitForNextTask } from '../../utils/waitForNextTask';
+import { mapInBatches } from '../../utils/mapInBatches';
 import { PAIR_RATIOS, selectBestMixture } from './mixtureRules';
 
 const BASE_PAINT_COUNT = 6;
+const EVALUATION_BATCH_SIZE = 1500;
 // prettier-ignore
 const TRIPLE_RATIOS = [[2, 1, 1], [4, 1, 1], [6, 1, 1], [2, 2, 1], [4, 2, 1], [4, 3, 1]];
 
@@ -23,13 +24,13 @@ export async function searchMixtures(ingredients, evaluate, { onProgress, isCanc
     const combinations = ingredients
       .filter(ingredient => !fixedIngredients.includes(ingredient))
       .map(ingredient => [...fixedIngredients, ingredient]);
-    const mixturesByRatio = [];
-    for (const partCounts of ratios) {
-      mixturesByRatio.push(combinations.map(combination => evaluate(combination, partCounts)));
-      completedStepCount += 1;
-    }
+    const mixturesByRatio = await mapInBatches(
+      ratios,
+      partCounts => combinations.map(combination => evaluate(combination, partCounts)),
+      { batchSize: Math.ceil(EVALUATION_BATCH_SIZE / ingredients.length) },
+    );
+    completedStepCount += ratios.length;
     onProgress?.(completedStepCount / stepCount);
-    await waitForNextTask();
     return mixturesByRatio.flat();
   }
 

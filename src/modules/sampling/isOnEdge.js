@@ -1,6 +1,6 @@
 import { samplePixels } from './samplePixels';
 
-const MAXIMUM_CHANNEL_DIFFERENCE = 24;
+const MAXIMUM_CHANNEL_DIFFERENCE = 48;
 const CORNER_OFFSET = 2;
 const CORNER_SAMPLE_SIZE = 3;
 

@@ -2,7 +2,7 @@ import { convertRgbToOklch } from '../../utils/color/oklch';
 
 // Keeps sensor noise in near-black pixels from reading as a large change of color.
 const LIGHTNESS_OFFSET = 0.1;
-const LIGHTNESS_SCALE = 2.2;
+const LIGHTNESS_SCALE = 2.8;
 // Saturation is compressed above the knee, because gloss varies it widely within a vivid paint.
 const SATURATION_KNEE = 0.13;
 const SATURATION_SCALE = 4;

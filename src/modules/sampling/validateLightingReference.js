@@ -5,12 +5,12 @@ import { convertChannelToLinear } from '../../utils/color/linearRgb';
 const CLIPPED_CHANNEL = 254;
 // Both are about three stops below the reference's true lightness, where gain amplifies noise.
 const MINIMUM_LIGHTNESS = { paper: 40, greyCard: 18 };
-// Ratios of linear channels, which do not depend on exposure. Lamps and daylight vary along the
-// orange-blue axis, so red to blue has a wide range and green stays near their geometric mean.
+// Ratios of linear channels, which do not depend on exposure. Light varies widely from blue shade
+// to an orange lamp, and little across that axis, toward green or magenta.
 const RED_TO_BLUE_RANGE = { minimum: 0.4, maximum: 8 };
-const GREEN_RATIO_RANGE = { minimum: 0.8, maximum: 1.75 };
-// Fluorescent light can make green the strongest channel, but only slightly.
-const MAXIMUM_GREEN_EXCESS = 1.2;
+const GREEN_TINT_RANGE = { minimum: 0.82, maximum: 1.3 };
+// Along that axis, green is close to this weighted geometric mean of red and blue.
+const RED_WEIGHT = 0.63;
 
 function isInRange(value, { minimum, maximum }) {
   return value >= minimum && value <= maximum;
@@ -18,11 +18,8 @@ function isInRange(value, { minimum, maximum }) {
 
 function isPlausibleIlluminant(rgb) {
   const [red, green, blue] = [rgb.r, rgb.g, rgb.b].map(convertChannelToLinear);
-  return (
-    isInRange(red / blue, RED_TO_BLUE_RANGE) &&
-    isInRange(green / Math.sqrt(red * blue), GREEN_RATIO_RANGE) &&
-    green <= MAXIMUM_GREEN_EXCESS * Math.max(red, blue)
-  );
+  const greenTint = green / (red ** RED_WEIGHT * blue ** (1 - RED_WEIGHT));
+  return isInRange(red / blue, RED_TO_BLUE_RANGE) && isInRange(greenTint, GREEN_TINT_RANGE);
 }
 
 /**
