@@ -14,15 +14,8 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/scales';
 import { useCatalog } from '../../modules/app/useCatalog';
-import { normalizeText } from '../../utils/text/normalizeText';
+import { searchBrands } from '../../modules/catalog/searchBrands';
 import { useSetting } from '../shared/useSetting';
-
-function searchBrands(brands, query) {
-  const normalizedQuery = normalizeText(query).trim();
-  return brands.filter(brand =>
-    [brand.name, ...brand.aliases].some(name => normalizeText(name).includes(normalizedQuery)),
-  );
-}
 
 export function FavouriteBrandsScreen() {
   const { t } = useTranslation();

@@ -33,7 +33,7 @@ export function InventorySection({ paint }) {
         label={t('results.detail.quantity')}
         trailing={
           <Stepper
-            label={paint.name}
+            label={t('inventory.quantityOf', { name: paint.name })}
             value={item?.quantity ?? 0}
             max={MAX_QUANTITY}
             onChange={quantity => setQuantity(paint, quantity)}

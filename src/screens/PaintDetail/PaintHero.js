@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PaintFill } from '../../components/PaintFill';
 import { PaintTags } from '../../components/PaintTags';
 import { Text } from '../../components/Text';
 import { createUseStyles } from '../../components/theme/createUseStyles';
-import { RADII, SPACING } from '../../components/theme/scales';
+import { SPACING } from '../../components/theme/scales';
 import { useIsTablet } from '../../components/theme/useIsTablet';
 import { joinDetails } from '../../utils/joinDetails';
+import { FinishBackdrop } from './FinishBackdrop';
 import { useHeroColors } from './useHeroColors';
 
-const PHONE_SPACE_ABOVE_LABEL = 80;
+const PHONE_SPACE_ABOVE_LABEL = 92;
 const TABLET_SPACE_ABOVE_LABEL = 220;
 
-/** The paint's color and finish. The label has the flat color behind it, to keep its contrast. */
+/** The paint's color and finish. The label is on the flat color, which keeps its contrast. */
 export function PaintHero({ paint }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -22,14 +22,11 @@ export function PaintHero({ paint }) {
   const spaceAboveLabel = useIsTablet() ? TABLET_SPACE_ABOVE_LABEL : PHONE_SPACE_ABOVE_LABEL;
 
   return (
-    <View
-      style={[
-        styles.hero,
-        { paddingTop: insets.top + spaceAboveLabel, backgroundColor: background },
-      ]}
-    >
-      {Boolean(paint.hex) && <PaintFill paint={paint} style={styles.fill} />}
-      <View style={[styles.label, { backgroundColor: background }]}>
+    <View style={[styles.hero, { backgroundColor: background }]}>
+      <View style={[styles.finish, { height: insets.top + spaceAboveLabel }]}>
+        {Boolean(paint.hex) && <FinishBackdrop paint={paint} />}
+      </View>
+      <View style={styles.label}>
         <Text variant="bodyMedium" color={foreground}>
           {joinDetails(paint.brandName, paint.line, paint.sku)}
         </Text>
@@ -48,19 +45,8 @@ export function PaintHero({ paint }) {
 }
 
 const useStyles = createUseStyles(colors => ({
-  hero: {
-    alignItems: 'flex-start',
-    paddingRight: SPACING.lg,
-    borderBottomWidth: 0.5,
-    borderBottomColor: colors.hairline,
-  },
-  fill: { position: 'absolute', inset: 0 },
-  label: {
-    maxWidth: '100%',
-    gap: 2,
-    padding: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopRightRadius: RADII.card,
-  },
+  hero: { borderBottomWidth: 0.5, borderBottomColor: colors.hairline },
+  finish: { overflow: 'hidden' },
+  label: { gap: 2, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 }));

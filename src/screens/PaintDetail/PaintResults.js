@@ -5,10 +5,7 @@ import { NoColorState } from './NoColorState';
 
 export function PaintResults({ paint }) {
   const matchFilter = useMatchFilter({ sourcePaint: paint });
-  const source = useMemo(
-    () => ({ color: { hex: paint.hex, rgb: paint.rgb, lab: paint.lab }, paint }),
-    [paint],
-  );
+  const source = useMemo(() => ({ color: paint, paint }), [paint]);
 
   if (!paint.hex) return <NoColorState paint={paint} />;
   return <ColorResults source={source} matchFilter={matchFilter} />;

@@ -12,8 +12,8 @@ import { Text } from '../../../components/Text';
 import { SPACING } from '../../../components/theme/scales';
 import { Touchable } from '../../../components/Touchable';
 import { useCatalog } from '../../../modules/app/useCatalog';
+import { searchBrands } from '../../../modules/catalog/searchBrands';
 import { listMatchableBrands } from '../../../modules/matching/listMatchableBrands';
-import { normalizeText } from '../../../utils/text/normalizeText';
 
 function BrandRow({ brand, isChecked, onToggle, onSelectOnly }) {
   const { t } = useTranslation();
@@ -54,9 +54,7 @@ export function BrandChecklist({ brandScope, initialBrandIds, onChange, onClose 
       ),
     [catalog, brandScope],
   );
-  const visibleBrands = brands.filter(brand =>
-    normalizeText([brand.name, ...brand.aliases].join(' ')).includes(normalizeText(query.trim())),
-  );
+  const visibleBrands = searchBrands(brands, query);
 
   function toggleBrand(brandId) {
     const nextBrandIds = xor(brandIds, [brandId]);

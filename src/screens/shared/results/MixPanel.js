@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import Blend from 'lucide-react-native/icons/blend';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -12,10 +14,11 @@ import { ResultNote } from './ResultNote';
 import { ResultRow } from './ResultRow';
 import { useMixtureSuggestion } from './useMixtureSuggestion';
 
-function Explanation({ reason, paintName, children }) {
+function Explanation({ reason, icon, paintName, children }) {
   const { t } = useTranslation();
   return (
     <EmptyState
+      icon={icon}
       title={t(`results.mix.${reason}.title`)}
       message={t(`results.mix.${reason}.message`, { name: paintName })}
       style={styles.state}
@@ -60,10 +63,10 @@ export function MixPanel({ source, actions }) {
         </View>
       );
     case 'notOpaque':
-      return <Explanation reason="notOpaque" />;
+      return <Explanation reason="notOpaque" icon={Sparkles} />;
     case 'tooFewPaints':
       return (
-        <Explanation reason="tooFewPaints">
+        <Explanation reason="tooFewPaints" icon={Blend}>
           <Button label={t('results.addPaints')} onPress={() => navigation.navigate('AddPaint')} />
         </Explanation>
       );

@@ -10,6 +10,7 @@ import { createUseStyles } from '../../../components/theme/createUseStyles';
 import { SPACING } from '../../../components/theme/scales';
 import { getContrastingHex } from '../../../utils/color/contrast';
 import { convertRgbToHex } from '../../../utils/color/hex';
+import { joinDetails } from '../../../utils/joinDetails';
 
 function LabelledColor({ hex, label }) {
   const styles = useStyles();
@@ -47,6 +48,7 @@ export function RecipeCard({ recipe, source, onOpenPaint, onSave }) {
         <PaintRow
           key={paint.id}
           paint={paint}
+          subtitle={joinDetails(paint.brandName, paint.line)}
           trailing={
             <Text variant="bodyStrong">{t('results.mix.parts', { count: partCount })}</Text>
           }

@@ -8,20 +8,23 @@ import { usePaintMatcher } from '../../../modules/app/usePaintMatcher';
 import { buildToneRamp } from '../../../modules/matching/buildToneRamp';
 import { createToneDraft } from '../../../modules/projects/entryDrafts';
 import { convertRgbToHex } from '../../../utils/color/hex';
+import { NoMatches } from './NoMatches';
 import { ResultNote } from './ResultNote';
 import { ToneRow } from './ToneRow';
 
 const FULL_RAMP_LENGTH = 5;
 
 /** Paints from deep shade to edge highlight, and a wash, for a sample or a paint. */
-export function ShadesPanel({ source, matchFilter: { filter }, actions }) {
+export function ShadesPanel({ source, matchFilter, actions }) {
   const { t } = useTranslation();
   const matcher = usePaintMatcher();
+  const { filter } = matchFilter;
   const rampSource = source.paint ?? source.color;
   const { steps, wash } = useMemo(
     () => buildToneRamp(matcher, rampSource, filter),
     [matcher, rampSource, filter],
   );
+  const hasCandidates = matcher.rankPaints(rampSource.lab, { ...filter, limit: 1 }).length > 0;
   const rows = [...steps, { role: 'wash', paint: wash }];
   const filledRows = rows.filter(step => step.paint);
 
@@ -29,6 +32,7 @@ export function ShadesPanel({ source, matchFilter: { filter }, actions }) {
     return createToneDraft(source, step, t(`results.shades.entryLabels.${step.role}`));
   }
 
+  if (!hasCandidates) return <NoMatches matchFilter={matchFilter} />;
   return (
     <>
       <ColorStrip

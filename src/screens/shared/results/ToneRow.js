@@ -1,58 +1,71 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { PaintRow } from '../../../components/PaintRow';
+import { View } from 'react-native';
+import { PaintTags } from '../../../components/PaintTags';
 import { Swatch } from '../../../components/Swatch';
-import { Text } from '../../../components/Text';
-import { SPACING } from '../../../components/theme/scales';
+import { createUseStyles } from '../../../components/theme/createUseStyles';
+import { RADII } from '../../../components/theme/scales';
 import { convertRgbToHex } from '../../../utils/color/hex';
+import { joinDetails } from '../../../utils/joinDetails';
 import { OwnedBadge } from '../OwnedBadge';
 import { ResultActionsButton } from './ResultActionsButton';
+import { RowFrame, RowLine, RowText } from './resultRowParts';
+import { useIsNarrow } from './useIsNarrow';
+
+const SWATCH_SIZE = 44;
 
 function UnfilledStep({ roleLabel, targetRgb }) {
   const { t } = useTranslation();
-  return (
-    <View accessible style={styles.unfilled}>
-      <Swatch paint={{ hex: targetRgb && convertRgbToHex(targetRgb), name: roleLabel }} />
-      <View style={styles.labels}>
-        <Text color="textMuted">{t('results.shades.noCandidate', { role: roleLabel })}</Text>
-        <Text variant="caption" color="textMuted">
-          {t('results.shades.noCandidateHint')}
-        </Text>
-      </View>
+  const styles = useStyles();
+  const outline = (
+    <View aria-hidden style={styles.outline}>
+      {targetRgb && <Swatch paint={{ hex: convertRgbToHex(targetRgb) }} size={SWATCH_SIZE / 2} />}
     </View>
+  );
+  return (
+    <RowFrame swatch={outline}>
+      <RowText text={t('results.shades.noCandidate', { role: roleLabel })} variant="bodyMedium" />
+      <RowText text={t('results.shades.noCandidateHint')} />
+    </RowFrame>
   );
 }
 
 /** A step of a tone ramp: `{role, paint, targetRgb}`. Without a paint it shows its target color. */
-export function ToneRow({ step, onPress, onShowActions }) {
+export function ToneRow({ step: { role, paint, targetRgb }, onPress, onShowActions }) {
   const { t } = useTranslation();
-  const { role, paint, targetRgb } = step;
+  const isNarrow = useIsNarrow();
   const roleLabel = t(`results.shades.roles.${role}`);
   if (!paint) return <UnfilledStep roleLabel={roleLabel} targetRgb={targetRgb} />;
 
+  const roleText = <RowText text={roleLabel} variant="captionMedium" color="text" />;
   return (
-    <PaintRow
-      paint={paint}
-      badge={<OwnedBadge paintId={paint.id} />}
-      trailing={
-        <Text variant="caption" color="textMuted" style={styles.role}>
-          {roleLabel}
-        </Text>
-      }
+    <RowFrame
+      swatch={<Swatch paint={paint} size={SWATCH_SIZE} />}
       action={<ResultActionsButton paint={paint} onPress={onShowActions} />}
       onPress={onPress}
-    />
+    >
+      {isNarrow && roleText}
+      <RowLine trailing={!isNarrow && roleText}>
+        <RowText text={paint.name} variant="bodyStrong" color="text" />
+      </RowLine>
+      <RowLine>
+        <RowText text={joinDetails(paint.brandName, paint.line)} />
+        <RowText text={paint.sku} />
+        <OwnedBadge paintId={paint.id} />
+        <PaintTags paint={paint} />
+      </RowLine>
+    </RowFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  role: { maxWidth: '30%', textAlign: 'right' },
-  unfilled: {
-    flexDirection: 'row',
+const useStyles = createUseStyles(colors => ({
+  outline: {
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.textMuted,
+    borderRadius: RADII.swatch,
   },
-  labels: { flex: 1 },
-});
+}));
