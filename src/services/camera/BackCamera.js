@@ -39,6 +39,8 @@ export function BackCamera({ ref, style, output, isActive, isTorchOn, onReady, o
       device={device}
       outputs={[output]}
       isActive={isActive}
+      // The default on Android, a SurfaceView, does not follow fade and slide transitions.
+      implementationMode="compatible"
       orientationSource="interface"
       onStarted={handleStarted}
       onStopped={() => setIsRunning(false)}
