@@ -101,7 +101,14 @@ const useStyles = createUseStyles(colors => ({
   },
   title: { flexGrow: 1, flexShrink: 1 },
   grid: { flexDirection: 'row', gap: 6, paddingBottom: 6 },
-  card: { flexDirection: 'row', overflow: 'hidden', backgroundColor: colors.surface },
+  // Rows overlap by 1, because fractional row heights would leave seams in the card.
+  card: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    marginBottom: -1,
+    paddingBottom: 1,
+    backgroundColor: colors.surface,
+  },
   cardTop: {
     paddingTop: SPACING.xs,
     borderTopLeftRadius: RADII.card,

@@ -11,15 +11,14 @@ export const INVENTORY_SORT_KEYS = ['brand', 'name', 'quantity', 'color'];
 /** Returns the paint of every item. Sorting by quantity lists the lowest quantity first. */
 export function listInventoryPaints(inventoryState, catalog, sortKey) {
   const paints = inventoryState.items.map(item => resolvePaintReference(catalog, item));
-  if (sortKey !== 'quantity') {
-    return sortPaints(paints, sortKey);
+  if (sortKey === 'brand') {
+    const groups = groupPaintsByBrand(sortPaints(paints, 'name'), catalog.getBrands());
+    return groups.flatMap(group => group.paints);
   }
-  return sortBy(sortPaints(paints, 'name'), paint => getOwnedQuantity(inventoryState, paint.id));
-}
-
-/** Returns the groupPaintsByBrand groups of `paints`, largest first. */
-export function listInventoryBrands(paints) {
-  return sortBy(groupPaintsByBrand(paints), [group => -group.paints.length, 'brandName']);
+  if (sortKey === 'quantity') {
+    return sortBy(sortPaints(paints, 'name'), paint => getOwnedQuantity(inventoryState, paint.id));
+  }
+  return sortPaints(paints, sortKey);
 }
 
 /**

@@ -11,14 +11,13 @@ export function getTextSortKey(text) {
 const getNameSortKey = memoizeByReference(paint => getTextSortKey(`${paint.name} ${paint.line}`));
 
 const SORT_KEY_GETTERS = {
-  brand: paint => normalizeText(paint.brandName),
   color: paint => getColorSortKey(paint.lab),
   name: getNameSortKey,
   // lodash sorts null last.
   sku: paint => (paint.sku ? getTextSortKey(paint.sku) : null),
 };
 
-/** Sorts by `sortKey` (`brand`, `color`, `name` or `sku`), then by name. */
+/** Sorts by `sortKey` (`color`, `name` or `sku`), then by name. */
 export function sortPaints(paints, sortKey) {
   return sortBy(paints, [SORT_KEY_GETTERS[sortKey], getNameSortKey]);
 }

@@ -2,10 +2,10 @@ import { resolvePaintReference } from '../catalog/paintReference';
 import { groupPaintsByBrand } from '../inventory/groupPaintsByBrand';
 import { sortPaints } from '../inventory/sortPaints';
 
-/** Returns `[{brandId, brandName, paints}]` with brands and paints in name order. */
+/** Returns `[{brandId, brandName, paints}]` with each brand's paints in name order. */
 export function groupShoppingItems(items, catalog) {
   const paints = items.map(item => resolvePaintReference(catalog, item));
-  return groupPaintsByBrand(sortPaints(paints, 'brand'));
+  return groupPaintsByBrand(sortPaints(paints, 'name'), catalog.getBrands());
 }
 
 function formatPaintLine({ name, line, sku }) {

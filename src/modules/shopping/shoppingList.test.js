@@ -9,7 +9,7 @@ function formatPaints(paints) {
   return formatShoppingList(groupShoppingItems(items, createCatalog(sampleCatalogData)));
 }
 
-test('the text groups paints by brand in name order', () => {
+test('the text groups paints by brand and sorts them by name', () => {
   expect(formatPaints([VALLEJO_BLACK, MEPHISTON_RED, KHORNE_RED]).split('\n')).toEqual([
     'Citadel',
     '- Khorne Red (Base, 21-04)',

@@ -4,14 +4,14 @@ import { Button } from '../../components/Button';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
 import { AddPaintButton } from '../shared/inventory/AddPaintButton';
-import { PurchaseSummary } from '../shared/inventory/PurchaseSummary';
+import { PurchaseCard } from '../shared/inventory/PurchaseCard';
 import { usePurchaseLog } from '../shared/inventory/usePurchaseLog';
 import { PaintSearchView } from '../shared/paintSearch/PaintSearchView';
 import { LineBrowser } from './LineBrowser';
 
 export function AddPaintScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { purchases, addPaint, undoLastPurchase } = usePurchaseLog();
+  const purchaseLog = usePurchaseLog();
   const customPaintButton = (
     <Button
       label={t('inventory.customPaint.create')}
@@ -25,15 +25,13 @@ export function AddPaintScreen({ navigation, route }) {
     <Screen
       isScrollable={false}
       header={<NavigationHeader title={t('inventory.addPaint.title')} />}
-      footer={
-        purchases.length > 0 && <PurchaseSummary purchases={purchases} onUndo={undoLastPurchase} />
-      }
+      footer={purchaseLog.purchases.length > 0 && <PurchaseCard purchaseLog={purchaseLog} />}
     >
       <PaintSearchView
         initialQuery={route.params?.initialQuery}
         autoFocus={false}
         onSelect={paint => navigation.navigate('PaintDetail', { paintId: paint.id })}
-        renderAction={paint => <AddPaintButton paint={paint} onAdd={addPaint} />}
+        renderAction={paint => <AddPaintButton paint={paint} onAdd={purchaseLog.addPaint} />}
         idleContent={<LineBrowser footer={customPaintButton} />}
         noResultsAction={customPaintButton}
       />

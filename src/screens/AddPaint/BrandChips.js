@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
@@ -24,9 +25,9 @@ export function BrandChips({ brands, favouriteBrands, selectedBrand, onSelect })
     });
   }
 
-  // The key scrolls the row back to its start when a brand is prepended.
   return (
-    <ChipRow key={chipBrands[0].id}>
+    <ChipRow>
+      <Chip label={t('inventory.addPaint.brands')} icon={ChevronDown} onPress={showAllBrands} />
       {chipBrands.map(brand => (
         <Chip
           key={brand.id}
@@ -36,7 +37,6 @@ export function BrandChips({ brands, favouriteBrands, selectedBrand, onSelect })
           onPress={() => onSelect(brand.id)}
         />
       ))}
-      <Chip label={t('inventory.addPaint.moreBrands')} onPress={showAllBrands} />
     </ChipRow>
   );
 }

@@ -41,8 +41,6 @@ export function CustomPaintFormScreen({ route }) {
       <BrandField control={control} />
       <ColorField control={control} />
       <PaintTypeField control={control} />
-      <PaintTextField control={control} name="line" />
-      <PaintTextField control={control} name="sku" autoCapitalize="characters" />
       {!paintId && (
         <Card>
           <SwitchRow
@@ -52,6 +50,8 @@ export function CustomPaintFormScreen({ route }) {
           />
         </Card>
       )}
+      <PaintTextField control={control} name="line" />
+      <PaintTextField control={control} name="sku" autoCapitalize="characters" />
     </Screen>
   );
 }

@@ -2,7 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
 import { Text } from '../../components/Text';
+import { SPACING } from '../../components/theme/scales';
 import { PAINT_TYPES } from '../../modules/catalog/paintType';
 
 export function PaintTypeField({ control }) {
@@ -11,11 +13,11 @@ export function PaintTypeField({ control }) {
   const label = t('inventory.customPaint.fields.paintType');
 
   return (
-    <View>
+    <View role="radiogroup" aria-label={label}>
       <Text aria-hidden variant="captionStrong" color="textMuted">
         {label}
       </Text>
-      <View role="radiogroup" aria-label={label} style={styles.options}>
+      <ChipRow style={styles.options}>
         {PAINT_TYPES.map(paintType => (
           <Chip
             key={paintType}
@@ -25,11 +27,11 @@ export function PaintTypeField({ control }) {
             onPress={() => field.onChange(paintType)}
           />
         ))}
-      </View>
+      </ChipRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  options: { marginHorizontal: -SPACING.lg },
 });

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { GroupedList } from '../../components/GroupedList';
+import { useCatalog } from '../../modules/app/useCatalog';
 import { useStoreState } from '../../modules/app/useStores';
 import { groupPaintsByBrand } from '../../modules/inventory/groupPaintsByBrand';
 import { createBrandListGroup } from '../shared/inventory/createBrandListGroup';
@@ -11,6 +12,7 @@ import { InventoryTile, MIN_TILE_WIDTH } from './InventoryTile';
 
 export function InventoryList({ paints, sortKey, filter: { query, brandIds, isLowOnly } }) {
   const { t } = useTranslation();
+  const brands = useCatalog().getBrands();
   const { width, fontScale } = useWindowDimensions();
   const isGrid = useStoreState('settings', state => state.inventoryLayout === 'grid');
   const listColumnCount = useListColumnCount();
@@ -20,8 +22,8 @@ export function InventoryList({ paints, sortKey, filter: { query, brandIds, isLo
 
   const groups = useMemo(() => {
     if (!isGroupedByBrand) return [{ key: 'all', items: paints }];
-    return groupPaintsByBrand(paints).map(group => createBrandListGroup(group, t));
-  }, [paints, isGroupedByBrand, t]);
+    return groupPaintsByBrand(paints, brands).map(group => createBrandListGroup(group, t));
+  }, [paints, brands, isGroupedByBrand, t]);
 
   const brandKey = brandIds.join();
   useEffect(() => {

@@ -26,7 +26,7 @@ export function InventoryScreen() {
       }
     >
       {paints.length === 0 ? (
-        <NoInventoryResults query={filter.query.trim()} onClearFilter={clearFilter} />
+        <NoInventoryResults filter={filter} onClearFilter={clearFilter} />
       ) : (
         <InventoryList paints={paints} sortKey={sortKey} filter={filter} />
       )}

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ColorStrip } from '../../components/ColorStrip';
+import { getFillStartHex } from '../../components/PaintFill';
 import { Text } from '../../components/Text';
 import { FONTS, RADII } from '../../components/theme/scales';
 import { Touchable } from '../../components/Touchable';
@@ -18,6 +19,7 @@ export const InventoryTile = memo(function InventoryTile({ paint }) {
   const quantity = useStoreState('inventory', state => getOwnedQuantity(state, paint.id));
   const itemActions = useItemActions(paint);
   const textColor = paint.hex ? getContrastingHex(paint.hex) : 'text';
+  const quantityColor = paint.hex ? getContrastingHex(getFillStartHex(paint)) : 'text';
   const quantityText = t('inventory.quantityMark', { quantity });
 
   return (
@@ -27,7 +29,7 @@ export const InventoryTile = memo(function InventoryTile({ paint }) {
       {...itemActions}
     >
       <ColorStrip paints={[paint]} borderRadius={RADII.swatch} style={StyleSheet.absoluteFill} />
-      <Text variant="tabLabel" color={textColor} style={styles.quantity}>
+      <Text variant="tabLabel" color={quantityColor} style={styles.quantity}>
         {quantity === 1 ? '' : quantityText}
       </Text>
       <Text variant="tabLabel" color={textColor} numberOfLines={3} style={styles.name}>

@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 
-export function NoInventoryResults({ query, onClearFilter }) {
+export function NoInventoryResults({ filter, onClearFilter }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const query = filter.query.trim();
+  // While a chip hides items, the paint that was searched for may be owned after all.
+  const reason = filter.isLowOnly || filter.brandIds.length > 0 ? 'filtered' : 'notOwned';
   return (
     <EmptyState
       icon={SearchX}
-      title={t('inventory.noResults.title')}
-      message={t(query ? 'inventory.noResults.queryMessage' : 'inventory.noResults.filterMessage', {
-        query,
-      })}
+      title={t(`inventory.noResults.${reason}.title`)}
+      message={t(`inventory.noResults.${reason}.message`, { query })}
     >
       {query !== '' && (
         <Button

@@ -1,10 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useCatalog } from '../../modules/app/useCatalog';
-import {
-  createInventoryFilter,
-  listInventoryBrands,
-  listInventoryPaints,
-} from '../../modules/inventory/queryInventory';
+import { groupPaintsByBrand } from '../../modules/inventory/groupPaintsByBrand';
+import { createInventoryFilter, listInventoryPaints } from '../../modules/inventory/queryInventory';
 import { useSetting } from '../shared/useSetting';
 import { useInventorySnapshot } from './useInventorySnapshot';
 
@@ -21,7 +18,7 @@ export function useInventoryQuery() {
   const { brands, filterPaints } = useMemo(() => {
     const allPaints = listInventoryPaints(snapshot, catalog, sortKey);
     return {
-      brands: listInventoryBrands(allPaints),
+      brands: groupPaintsByBrand(allPaints, catalog.getBrands()),
       filterPaints: createInventoryFilter(allPaints, catalog.getBrands()),
     };
   }, [snapshot, catalog, sortKey]);

@@ -5,7 +5,6 @@ import { PaintRow } from '../../components/PaintRow';
 import { useServices } from '../../modules/app/useServices';
 import { useStoreState } from '../../modules/app/useStores';
 import { getOwnedQuantity } from '../../modules/inventory/inventorySelectors';
-import { joinDetails } from '../../utils/joinDetails';
 import { useItemRemoval } from '../shared/inventory/useItemRemoval';
 import { OwnedBadge } from '../shared/OwnedBadge';
 
@@ -25,7 +24,7 @@ export const ChecklistRow = memo(function ChecklistRow({ paint }) {
   return (
     <PaintRow
       paint={paint}
-      subtitle={joinDetails(paint.line, paint.sku)}
+      subtitle={paint.sku}
       badge={<OwnedBadge paintId={paint.id} />}
       trailing={<Checkmark isChecked={isOwned} />}
       role="checkbox"

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { useServices } from '../../modules/app/useServices';
 import { CameraScreenFrame } from '../shared/camera/CameraScreenFrame';
 import { usePurchaseLog } from '../shared/inventory/usePurchaseLog';
-import { PurchaseCard } from '../shared/scanning/PurchaseCard';
+import { PurchaseCard } from '../shared/inventory/PurchaseCard';
 import { ScanOverlay } from '../shared/scanning/ScanOverlay';
 import { useBarcodeScanning } from './useBarcodeScanning';
 

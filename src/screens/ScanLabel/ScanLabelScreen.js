@@ -7,7 +7,7 @@ import { CameraScreenFrame } from '../shared/camera/CameraScreenFrame';
 import { FocusablePhotoCamera } from '../shared/camera/FocusablePhotoCamera';
 import { ShutterButton } from '../shared/camera/ShutterButton';
 import { usePurchaseLog } from '../shared/inventory/usePurchaseLog';
-import { PurchaseCard } from '../shared/scanning/PurchaseCard';
+import { PurchaseCard } from '../shared/inventory/PurchaseCard';
 import { ScanOverlay } from '../shared/scanning/ScanOverlay';
 import { useLabelCapture } from './useLabelCapture';
 import { useLabelResolution } from './useLabelResolution';

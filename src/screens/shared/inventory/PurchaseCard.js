@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { SPACING } from '../../../components/theme/scales';
-import { PurchaseSummary } from '../inventory/PurchaseSummary';
+import { PurchaseSummary } from './PurchaseSummary';
 
 /** The summary of a usePurchaseLog on a surface of its own, once a paint has been added. */
 export function PurchaseCard({ purchaseLog: { purchases, undoLastPurchase } }) {
