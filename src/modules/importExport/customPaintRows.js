@@ -5,6 +5,7 @@ import {
   customRecordSchema,
   MAX_CUSTOM_TEXT_LENGTH,
 } from '../catalog/customPaint';
+import { getRowLabel } from './paintRow';
 
 /** True for a row that a Paintloupe export wrote for a custom paint. */
 export function isExportedCustomPaint(row) {
@@ -18,7 +19,7 @@ function truncateText(text) {
 function createCustomFields(row, defaultBrandName) {
   return {
     brandName: truncateText(row.brand || defaultBrandName),
-    name: truncateText(row.name || row.sku),
+    name: truncateText(getRowLabel(row)),
     paintType: row.paintType ?? 'opaque',
     hex: row.hex,
     ...(row.line && { line: truncateText(row.line) }),

@@ -42,7 +42,11 @@ export function findColumns(cells) {
   const headings = cells.map(normalizeHeading);
   const columns = {};
   for (const [field, knownHeadings] of HEADING_ENTRIES) {
-    const heading = knownHeadings.find(knownHeading => headings.includes(knownHeading));
+    // Note headings are synonyms, so the leftmost wins.
+    const heading =
+      field === 'note'
+        ? headings.find(cell => knownHeadings.includes(cell))
+        : knownHeadings.find(knownHeading => headings.includes(knownHeading));
     if (heading) columns[field] = headings.indexOf(heading);
   }
 

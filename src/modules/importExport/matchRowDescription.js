@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import { tokenizeText } from '../../utils/text/tokenizeText';
 import { AGREEMENT } from './agreement';
 import { getPaintName } from './compareNames';
@@ -7,6 +8,8 @@ import { includesAll, selectSignificantWords } from './significantWords';
 
 const MAX_WORD_COUNT = 20;
 const MIN_UNBRANDED_SKU_LENGTH = 4;
+// The words of "12ml", "2 oz" or "17|18 ml".
+const POT_SIZE = /\b(\d\d )?\d+ ?(ml|oz)\b/g;
 
 /** Returns every run of consecutive words as `{start, end, key}`, shortest first. */
 function listSpans(words) {
@@ -38,14 +41,19 @@ function isInSpan(span, index) {
   return span !== undefined && index >= span.start && index < span.end;
 }
 
+function omitPotSize(words) {
+  return words.join(' ').replace(POT_SIZE, '').match(/\S+/g) ?? [];
+}
+
 function assessMention({ index, lookup, row, words }, paint, { nameSpan, skuSpan }) {
-  const otherWords = selectSignificantWords(
-    words.filter((_, wordIndex) => !isInSpan(nameSpan, wordIndex) && !isInSpan(skuSpan, wordIndex)),
+  const restWords = words.filter(
+    (_, wordIndex) => !isInSpan(nameSpan, wordIndex) && !isInSpan(skuSpan, wordIndex),
   );
+  const otherWords = selectSignificantWords(restWords);
   const brandWords = index.getBrandWords(paint.brandId);
   const lineWords = lookup.getWordsByLine().get(paint.line);
   const ownLineWords = lineWords.filter(word => !brandWords.includes(word));
-  const unexplainedWordCount = otherWords.filter(
+  const unexplainedWordCount = selectSignificantWords(omitPotSize(restWords)).filter(
     word => !brandWords.includes(word) && !lineWords.includes(word),
   ).length;
   const hasBrand = row.brand !== '' || otherWords.some(word => brandWords.includes(word));
@@ -60,6 +68,11 @@ function assessMention({ index, lookup, row, words }, paint, { nameSpan, skuSpan
     hasWholeLine: ownLineWords.length > 0 && includesAll(otherWords, ownLineWords),
   };
 }
+
+const scoreNameLength = ({ nameWordCount }) => nameWordCount;
+const scoreWholeLine = ({ hasWholeLine }) => Number(hasWholeLine);
+const scoreCurrentName = ({ hasWholeLine, hasCurrentName }) =>
+  Number(hasWholeLine && hasCurrentName);
 
 /**
  * Reads `row.name` as a description such as "Vallejo 70.950 Black". A paint matches if every word
@@ -77,11 +90,11 @@ export function matchRowDescription(index, lookup, row) {
     ({ paint, unexplainedWordCount }) =>
       unexplainedWordCount === 0 && compareLines(paint) !== AGREEMENT.different,
   );
-  const matches = selectBest(completeMentions, [
-    ({ nameWordCount }) => nameWordCount,
-    ({ hasWholeLine }) => Number(hasWholeLine),
-    ({ hasWholeLine, hasCurrentName }) => Number(hasWholeLine && hasCurrentName),
-  ]);
+  // In "Acrylics Gloss Purple", "Gloss" may end the line or start the name. Both readings count.
+  const matches = union(
+    selectBest(completeMentions, [scoreNameLength, scoreWholeLine, scoreCurrentName]),
+    selectBest(completeMentions, [scoreWholeLine, scoreNameLength, scoreCurrentName]),
+  );
   // One common word, such as "Red" in "My Own Red", is too little to suggest a paint.
   const candidates = sortByScore(
     mentions.filter(({ unexplainedWordCount }) => 2 * unexplainedWordCount < words.length),

@@ -1,3 +1,4 @@
+import trim from 'lodash/trim';
 import { parseHex } from '../../utils/color/hex';
 import { normalizeText } from '../../utils/text/normalizeText';
 
@@ -41,16 +42,23 @@ export function createPaintRow(fields) {
   const typeText = cleanText(fields.paintType);
   const paintType = PAINT_TYPE_BY_WORD.get(normalizeText(typeText)) ?? null;
   const paintId = cleanText(fields.paintId);
+  // An exported row holds the painter's own spelling, which must come back unchanged.
+  const readText = paintId ? trim : cleanText;
   return {
-    brand: cleanText(fields.brand),
+    brand: readText(fields.brand),
     // A sheet with no line column often has "Base" or "Layer" under "Type".
-    line: cleanText(fields.line ?? (paintType ? '' : typeText)),
-    name: cleanText(fields.name),
-    sku: cleanText(fields.sku),
+    line: readText(fields.line ?? (paintType ? '' : typeText)),
+    name: readText(fields.name),
+    sku: readText(fields.sku),
     ...parseQuantity(fields.quantity?.trim() ?? ''),
     note: fields.note ?? '',
     hex: fields.hex ? parseHex(fields.hex) : null,
     paintType,
     ...(paintId && { paintId }),
   };
+}
+
+/** Returns the most specific text that a row has to name its paint. */
+export function getRowLabel({ name, sku, brand }) {
+  return name || sku || brand;
 }

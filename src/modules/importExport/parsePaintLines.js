@@ -4,7 +4,6 @@ import { createPaintRow } from './paintRow';
 const MAX_LINE_LENGTH = 300;
 
 const LIST_MARKER = /^(?:[-*+•·◦▪–—]\s*)?(?:\[[ xX]?\]\s*|[☐☑✓✔]\s*|\d{1,3}[.)]\s+)?/;
-const POT_SIZE = /\(?\b\d+(?:[|.,]\d+)?\s?(?:ml|oz)\b\)?/gi;
 const CELL_SEPARATOR = /[\t;|"]|,(?!\d{2})/g;
 const LETTER_OR_DIGIT = /[a-z0-9\u00c0-\u1fff\u3040-\ud7ff]/i;
 
@@ -24,7 +23,7 @@ function parseLine(line) {
   const match = QUANTITY_PATTERNS.map(pattern => pattern.exec(text)).find(Boolean);
   const description = match ? text.replace(match[0], ' ') : text;
   return createPaintRow({
-    name: description.replace(POT_SIZE, ' ').replace(CELL_SEPARATOR, ' '),
+    name: description.replace(CELL_SEPARATOR, ' '),
     quantity: match?.[1],
   });
 }

@@ -18,6 +18,7 @@ const ERROR_CODE_BY_SIGNATURE = [
   ['\x00\x00\x00', 'listIsImage'],
 ];
 const SIGNATURE_LENGTH = 8;
+const ENCODING_SAMPLE_SIZE = 8192;
 
 const MARKUP_START = /^\s*(<[?!a-z]|\{\s*"|\[\s*[{"])/i;
 const LINE_END = /\r+\n?/g;
@@ -28,9 +29,15 @@ function assertTextFormat(bytes) {
   if (code) throw new AppError(code, 'bytes start with the signature of a binary format');
 }
 
+/** chardet takes about 10 s per megabyte on Hermes, so it reads the part that is not ASCII. */
+function getEncodingSample(bytes) {
+  const start = Math.max(0, bytes.findIndex(byte => byte > 0x7f) - ENCODING_SAMPLE_SIZE / 4);
+  return bytes.subarray(start, start + ENCODING_SAMPLE_SIZE);
+}
+
 function decodeText(bytes) {
   try {
-    return legacyHookDecode(bytes, chardet.detect(bytes));
+    return legacyHookDecode(bytes, chardet.detect(getEncodingSample(bytes)));
   } catch (cause) {
     throw new AppError('listUnreadable', 'bytes have an unsupported encoding', { cause });
   }

@@ -39,10 +39,12 @@ function createRowError(code, rowNumber, cells) {
   return new AppError(code, `Row ${rowNumber} is malformed`, { details: { rowNumber, text } });
 }
 
-function isPaintRecord(fields, header) {
-  const name = fields.name?.trim();
+/** False for an empty row, a section heading, a repeated header and a totals row. */
+function isPaintRecord({ brand, name, sku, paintId }, fields, header) {
+  if (paintId && name) return true;
+  const label = name || sku || (fields.quantity && brand);
   const isRepeatedHeader = name && name === header.cells[header.columns.name].trim();
-  return Boolean(name || fields.sku?.trim()) && !isRepeatedHeader && !TOTAL_LABEL.test(name);
+  return Boolean(label) && !isRepeatedHeader && !TOTAL_LABEL.test(label);
 }
 
 /** Returns the rows of delimited `text` with \n line ends, or null if it has no header row. */
@@ -72,6 +74,7 @@ export function parsePaintTable(text) {
       throw createRowError('listRowTooWide', firstRowNumber + index, cells);
     }
     const fields = mapValues(header.columns, column => unescapeCellText(cells[column] ?? ''));
-    return isPaintRecord(fields, header) ? [createPaintRow(fields)] : [];
+    const row = createPaintRow(fields);
+    return isPaintRecord(row, fields, header) ? [row] : [];
   });
 }

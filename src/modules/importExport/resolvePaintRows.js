@@ -9,7 +9,7 @@ import { matchRowDescription } from './matchRowDescription';
 import { matchRowFields } from './matchRowFields';
 
 export const MAX_CANDIDATE_COUNT = 12;
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 const NO_RESULT = { matches: [], candidates: [] };
 
 /** Returns the paint of an exported row's id, unless the row was edited to name another paint. */

@@ -3,7 +3,7 @@ const FORMULA_START = /^'*[=+\-@\s]/;
 const ESCAPED_FORMULA_START = /^'+[=+\-@\s]/;
 
 // Text that a spreadsheet would turn into a number, date or boolean: 70.950, 002, 21-03, May 5.
-const CONVERTIBLE_TEXT = /^[^a-z]*\d|^[a-z]{3,10}[\s./-]+\d+$|^(true|false|verdadero|falso)$/i;
+const CONVERTIBLE_TEXT = /^[$€£(.,]*\d|^[a-z]{3,10}[\s./-]+\d+$|^(true|false|verdadero|falso)$/i;
 const TRAILING_WHITESPACE = /\s$/;
 
 /**
