@@ -5,7 +5,13 @@ import { createMemoryServices } from '../test/services/createMemoryServices';
 test('shows the five tabs', async () => {
   await renderApp();
 
-  expect(screen.getByRole('tab', { name: 'Picker' })).toBeVisible();
+  expect(screen.getAllByRole('tab').map(tab => tab.props.accessibilityLabel)).toEqual([
+    'Dashboard',
+    'Picker',
+    'Projects',
+    'Inventory',
+    'Settings',
+  ]);
 });
 
 test('a corrupt catalog blocks the app until Retry succeeds', async () => {

@@ -1,7 +1,8 @@
 import uniqueId from 'lodash/uniqueId';
 import { useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { waitForNextTask } from '../../utils/waitForNextTask';
+import { SPACING } from '../theme/scales';
 import { ActionList } from './ActionList';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { OverlayLayer } from './OverlayLayer';
@@ -93,9 +94,22 @@ export function OverlayProvider({ children }) {
       {layers.map(layer => (
         <OverlayLayer key={layer.id} layer={layer} isTop={layer === topLayer} />
       ))}
-      {toast && <Toast key={toast.id} toast={toast} onChange={setToast} />}
+      {/* Always mounted: it only learns of a keyboard that opens after it mounts. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.toastArea}>
+        {toast && <Toast key={toast.id} toast={toast} onChange={setToast} />}
+      </KeyboardAvoidingView>
     </OverlayContext>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  toastArea: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+});

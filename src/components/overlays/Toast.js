@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../Text';
 import { createUseStyles } from '../theme/createUseStyles';
@@ -31,32 +31,22 @@ export function Toast({ toast, onChange }) {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.area}>
-      <View style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
-        <Text role="alert" variant="bodyMedium" color="onPrimary" style={styles.message}>
-          {message}
-        </Text>
-        {onAction && (
-          <Touchable onPress={handleAction} style={styles.action}>
-            <Text variant="bodyStrong" color="onPrimary" style={styles.actionLabel}>
-              {actionLabel}
-            </Text>
-          </Touchable>
-        )}
-      </View>
-    </KeyboardAvoidingView>
+    <View style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <Text role="alert" variant="bodyMedium" color="onPrimary" style={styles.message}>
+        {message}
+      </Text>
+      {onAction && (
+        <Touchable onPress={handleAction} style={styles.action}>
+          <Text variant="bodyStrong" color="onPrimary" style={styles.actionLabel}>
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
   );
 }
 
 const useStyles = createUseStyles(colors => ({
-  area: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingHorizontal: SPACING.lg,
-    pointerEvents: 'box-none',
-  },
   toast: {
     width: '100%',
     maxWidth: 480,

@@ -36,7 +36,8 @@ export const DARK_COLORS = {
 /** Colors of what is drawn over a photo or the camera, in both themes. */
 export const MEDIA_COLORS = {
   background: '#121212',
-  control: 'rgba(18, 18, 18, 0.72)',
+  bar: 'rgba(18, 18, 18, 0.72)',
+  control: 'rgba(44, 44, 44, 0.8)',
   foreground: '#FFFFFF',
   outline: 'rgba(0, 0, 0, 0.45)',
   scrim: 'rgba(0, 0, 0, 0.55)',

@@ -56,6 +56,8 @@ export async function readDocumentEntries(keyValueStorage, name) {
   if (!Array.isArray(header?.chunkKeys)) return { envelope: header, entries: headerEntries };
 
   const chunks = await keyValueStorage.getMany(header.chunkKeys);
-  const data = parseJsonOrNull(header.chunkKeys.map(key => chunks[key]).join(''));
+  const chunkTexts = header.chunkKeys.map(key => chunks[key]);
+  // Without one of its chunks, the text could still be valid JSON.
+  const data = chunkTexts.includes(null) ? null : parseJsonOrNull(chunkTexts.join(''));
   return { envelope: { version: header.version, data }, entries: { ...headerEntries, ...chunks } };
 }

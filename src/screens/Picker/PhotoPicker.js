@@ -45,6 +45,7 @@ export function PhotoPicker({ source, onClose }) {
     activePixel: tool.activePixel,
     panelHeight: isTablet ? 0 : panelHeight,
     reservedHeight: isTablet ? 0 : COMPACT_SHEET_HEIGHT,
+    isOverview: tool === paletteTool,
   });
   const photo = useMemo(
     () => ({ ...source, lightingReference: lightingTool.activeReference }),

@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import clamp from 'lodash/clamp';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -9,11 +10,13 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../components/theme/scales
 import { Touchable } from '../../components/Touchable';
 import { TOOLBAR_HEIGHT } from '../shared/sampling/usePhotoViewport';
 
-export const COMPACT_SHEET_HEIGHT = 190;
+export const COMPACT_SHEET_HEIGHT = 184;
 
 const COMPACT_INDEX = 0;
 const HALF_INDEX = 1;
 const HALF_HEIGHT_FRACTION = 0.56;
+// Leaves room for one match below the header, the tabs and the chips.
+const MIN_HALF_HEIGHT = 290;
 // The strip of photo that keeps the sampled point visible above the expanded sheet.
 const MIN_PHOTO_HEIGHT = 64;
 
@@ -34,7 +37,11 @@ export function ResultsSheet({ stageHeight, isCollapsed, onHeightChange, renderC
 
   const snapPoints = useMemo(() => {
     const expandedHeight = stageHeight - insets.top - TOOLBAR_HEIGHT - MIN_PHOTO_HEIGHT;
-    const halfHeight = stageHeight * HALF_HEIGHT_FRACTION;
+    const halfHeight = clamp(
+      stageHeight * HALF_HEIGHT_FRACTION,
+      MIN_HALF_HEIGHT,
+      expandedHeight - SPACING.xxl,
+    );
     const compactHeight = Math.min(COMPACT_SHEET_HEIGHT * fontScale, halfHeight - SPACING.xxl);
     return [compactHeight, halfHeight, expandedHeight];
   }, [fontScale, insets.top, stageHeight]);

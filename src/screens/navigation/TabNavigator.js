@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Library from 'lucide-react-native/icons/library';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
@@ -17,7 +17,7 @@ const TABS = [
   { name: 'Dashboard', icon: LayoutGrid, labelKey: 'common.tabs.dashboard' },
   { name: 'Picker', icon: Pipette, labelKey: 'common.tabs.picker' },
   { name: 'Projects', icon: SwatchBook, labelKey: 'common.tabs.projects' },
-  { name: 'Inventory', icon: Library, labelKey: 'common.tabs.inventory' },
+  { name: 'Inventory', icon: LibraryBig, labelKey: 'common.tabs.inventory' },
   { name: 'Settings', icon: Settings2, labelKey: 'common.tabs.settings' },
 ];
 

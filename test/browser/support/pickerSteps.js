@@ -14,7 +14,7 @@ export function getPhoto(app) {
 }
 
 export async function waitForPhoto(app) {
-  await app.page.getByText(app.t('picker.instructions.title')).waitFor();
+  await app.page.getByRole('heading', { name: app.t('picker.instructions.title') }).waitFor();
   await app.waitUntilIdle();
 }
 

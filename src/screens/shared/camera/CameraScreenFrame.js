@@ -71,6 +71,6 @@ export function CameraScreenFrame({ title, onClose, renderCamera, alternatives, 
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: MEDIA_COLORS.background },
-  header: { backgroundColor: MEDIA_COLORS.control },
+  header: { backgroundColor: MEDIA_COLORS.bar },
   controls: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -33,14 +33,13 @@ export function ColorSampler({ image, onSelect, onClose }) {
     <View style={styles.sampler}>
       <PhotoStage sampling={sampling} viewport={viewport} tool={tool} onClose={onClose} />
       <BottomPanel bottomInset={insets.bottom} onHeightChange={setPanelHeight}>
-        {lightingTool.isSelecting ? (
-          <LightingPanel lightingTool={lightingTool} />
-        ) : (
+        {lightingTool.isSelecting && <LightingPanel lightingTool={lightingTool} />}
+        {!lightingTool.isSelecting && !sample && <SamplingInstructions />}
+        {!lightingTool.isSelecting && sample && (
           <>
-            {sample ? <SampleHeader {...sample} /> : <SamplingInstructions />}
+            <SampleHeader color={sample.color} uncorrectedHex={sample.uncorrectedHex} />
             <Button
               label={t('picker.useColor')}
-              isDisabled={!sample}
               onPress={() => onSelect(sample.color.hex)}
               style={styles.button}
             />

@@ -24,8 +24,8 @@ const ORIGIN = { x: 0, y: 0 };
  * through shared values only, so a drag renders nothing.
  */
 export function Loupe({ uri, viewport, dragPixel, restingPixel, sampleSize, getHex }) {
-  const { transform } = viewport;
-  const { imageSize, stage } = viewport.layout;
+  const { transform, frame } = viewport;
+  const { imageSize } = viewport.layout;
   const pixel = useDerivedValue(() => dragPixel.get() ?? restingPixel);
   const ringColor = useSharedValue(MEDIA_COLORS.background);
 
@@ -46,7 +46,7 @@ export function Loupe({ uri, viewport, dragPixel, restingPixel, sampleSize, getH
   });
   const loupeStyle = useAnimatedStyle(() => {
     const touchPoint = convertPixelToViewPoint(transform.get(), pixel.get() ?? ORIGIN);
-    const center = getLoupeCenter(touchPoint, RADIUS, stage);
+    const center = getLoupeCenter(touchPoint, RADIUS, frame);
     return {
       opacity: pixel.get() ? 1 : 0,
       backgroundColor: ringColor.get(),

@@ -82,7 +82,7 @@ export function PhotoStage({ sampling, viewport, tool, actions, onClose, childre
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: MEDIA_COLORS.background },
-  statusBarScrim: { backgroundColor: MEDIA_COLORS.scrim },
+  statusBarScrim: { backgroundColor: MEDIA_COLORS.bar },
   nudgeArea: {
     position: 'absolute',
     left: 0,

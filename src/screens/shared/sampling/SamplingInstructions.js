@@ -1,39 +1,40 @@
+import Expand from 'lucide-react-native/icons/expand';
 import Pointer from 'lucide-react-native/icons/pointer';
+import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { createUseStyles } from '../../../components/theme/createUseStyles';
-import { RADII, SPACING } from '../../../components/theme/scales';
+import { SPACING } from '../../../components/theme/scales';
 
-/** Stands where the sample header will be, until the first touch. */
+const GESTURES = [
+  { name: 'tap', icon: Pointer },
+  { name: 'hold', icon: Search },
+  { name: 'pinch', icon: Expand },
+];
+
+/** Explains the photo's gestures until the first touch. */
 export function SamplingInstructions() {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <View style={styles.row}>
-      <View style={styles.iconFrame}>
-        <Icon icon={Pointer} size={26} />
-      </View>
-      <View style={styles.labels}>
-        <Text role="heading" variant="title">
-          {t('picker.instructions.title')}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {t('picker.instructions.message')}
-        </Text>
-      </View>
+    <View style={styles.instructions}>
+      <Text role="heading" variant="title">
+        {t('picker.instructions.title')}
+      </Text>
+      {GESTURES.map(({ name, icon }) => (
+        <View key={name} style={styles.row}>
+          <Icon icon={icon} color="textMuted" />
+          <Text color="textMuted" style={styles.label}>
+            {t(`picker.instructions.${name}`)}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
 
-const useStyles = createUseStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-  },
-  iconFrame: { padding: 19, borderRadius: RADII.swatch, backgroundColor: colors.surfaceMuted },
-  labels: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  instructions: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  label: { flex: 1 },
+});

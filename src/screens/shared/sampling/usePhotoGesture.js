@@ -75,7 +75,8 @@ export function usePhotoGesture({ viewport, onTouch }) {
     });
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     const current = transform.get();
-    const scale = clampToRange(current.scale * scaleChange, minScale, maxScale);
+    const lowerBound = Math.min(minScale, current.scale);
+    const scale = clampToRange(current.scale * scaleChange, lowerBound, maxScale);
     const zoomed = zoomTransform(current, scale, { x: focalX, y: focalY });
     transform.set(clampTransform(zoomed, imageSize, frame));
   });

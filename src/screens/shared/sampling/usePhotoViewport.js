@@ -15,6 +15,7 @@ export const TOOLBAR_HEIGHT = 60;
 
 const NUDGE_PAD_HEIGHT = 60;
 const MAX_ZOOM = 16;
+const MIN_OVERVIEW_HEIGHT = 200;
 const REVEAL_MARGIN = 32;
 
 /**
@@ -22,10 +23,17 @@ const REVEAL_MARGIN = 32;
  *
  * @param panelHeight The height that a panel now covers at the bottom of the stage.
  * @param reservedHeight The height that is left free at the bottom when the whole photo is fitted.
+ * @param isOverview Shrinks an unzoomed photo further, so that no panel covers it.
  */
-export function usePhotoViewport({ sampling, activePixel, panelHeight, reservedHeight }) {
+export function usePhotoViewport({
+  sampling,
+  activePixel,
+  panelHeight,
+  reservedHeight,
+  isOverview,
+}) {
   const { image, isNudging } = sampling;
-  const coveredHeight = panelHeight + (isNudging ? NUDGE_PAD_HEIGHT : 0);
+  const coveredHeight = Math.max(panelHeight, reservedHeight) + (isNudging ? NUDGE_PAD_HEIGHT : 0);
   const insets = useSafeAreaInsets();
   const [stageSize, setStageSize] = useState(null);
   const transform = useSharedValue({ scale: 0, x: 0, y: 0 });
@@ -55,15 +63,23 @@ export function usePhotoViewport({ sampling, activePixel, panelHeight, reservedH
     transform.set(withTiming(constrainTransform(target), { duration: MOTION_DURATION_MS }));
   }
 
+  function getRestingTransform() {
+    const current = transform.get();
+    if (current.scale > layout.minScale) return current;
+    if (!isOverview) return current.scale < layout.minScale ? layout.fitted : current;
+    const bottom = Math.max(frame.bottom, layout.stage.top + MIN_OVERVIEW_HEIGHT);
+    return fitImage(layout.imageSize, { ...layout.stage, bottom });
+  }
+
   const updateTransform = useEffectEvent(() => {
-    if (fittedLayoutRef.current === layout) return animateTransform(transform.get());
+    if (fittedLayoutRef.current === layout) return animateTransform(getRestingTransform());
     fittedLayoutRef.current = layout;
     transform.set(constrainTransform(layout.fitted));
   });
 
   useEffect(() => {
     if (layout) updateTransform();
-  }, [layout, coveredHeight, activePixel]);
+  }, [layout, coveredHeight, activePixel, isOverview]);
 
   function getCenterPoint() {
     return { x: (frame.left + frame.right) / 2, y: (frame.top + frame.bottom) / 2 };
