@@ -16,7 +16,7 @@ const SLIDE_DISTANCE = 120;
 const DISMISS_DISTANCE = 80;
 
 /** The panel of `showSheet`. `visibility` is a shared value from 0 (hidden) to 1. */
-export function Sheet({ title, isFullHeight, visibility, onClose, children }) {
+export function Sheet({ title, subtitle, leading, isFullHeight, visibility, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -48,9 +48,13 @@ export function Sheet({ title, isFullHeight, visibility, onClose, children }) {
           <View collapsable={false}>
             <SheetHandle />
             <View style={styles.header}>
-              <Text ref={titleRef} role="heading" variant="title" style={styles.fill}>
-                {title}
-              </Text>
+              {leading}
+              <View style={styles.fill}>
+                <Text ref={titleRef} role="heading" variant="title">
+                  {title}
+                </Text>
+                {subtitle}
+              </View>
               <IconButton label={t('common.close')} icon={X} onPress={onClose} />
             </View>
           </View>

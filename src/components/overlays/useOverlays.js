@@ -11,7 +11,8 @@ export const OverlayContext = createContext(null);
  * - `showActionSheet({title, actions: [{label, description, icon, isDestructive, isSelected,
  *   onPress}]})`: falsy actions are skipped, and a boolean `isSelected` makes a radio row
  * - `showSheet({title, isFullHeight, renderContent: close => element})`: the content scrolls, unless
- *   `isFullHeight` hands the space to a list of its own; it adds its own horizontal margin
+ *   `isFullHeight` hands the space to a list of its own; it adds its own horizontal margin. The
+ *   optional elements `leading` and `subtitle` go before and below the title
  * - `showFullScreen({renderContent: close => element})`
  * - `runWithProgress(message, task)`: shows a spinner until the async `task` settles, and returns its result
  *
