@@ -1,42 +1,48 @@
 import countBy from 'lodash/countBy';
 import { getPaintType } from '../catalog/paintType';
+import { getLinePaintIds } from './brandLines';
 import { getPalettePaints } from './palettePaints';
 
 // Above this ΔE the nearest paint is a different color, so the swap is offered but not preselected.
 const MAX_RECOMMENDED_DELTA_E = 10;
 
-function createTargetCriteria(target) {
-  if (target.brandId) {
+/** `filters` are tried in order until one holds a paint of the required type. */
+function createTargetCriteria(catalog, { brandId, lines = [], paintIds }) {
+  if (brandId) {
     return {
-      isQualified: paint => paint.brandId === target.brandId,
-      filter: { brandIds: [target.brandId], includeDiscontinued: false },
+      isQualified: paint => paint.brandId === brandId,
+      filters: [
+        { paintIds: getLinePaintIds(catalog, brandId, lines) },
+        { brandIds: [brandId], includeDiscontinued: false },
+      ],
     };
   }
-  const paintIds = new Set(target.paintIds);
-  return {
-    isQualified: paint => paintIds.has(paint.id),
-    filter: { paintIds: target.paintIds, includeDiscontinued: true },
-  };
+  const paintIdSet = new Set(paintIds);
+  return { isQualified: paint => paintIdSet.has(paint.id), filters: [{ paintIds }] };
 }
 
-function findReplacement(matcher, paint, filter) {
+function findReplacement(matcher, paint, filters) {
   const paintType = getPaintType(paint);
   if (!paint.lab || paintType === 'other') {
     return null;
   }
-  return matcher.rankPaints(paint.lab, { ...filter, paintType, limit: 1 })[0] ?? null;
+  for (const filter of filters) {
+    const [match] = matcher.rankPaints(paint.lab, { ...filter, paintType, limit: 1 });
+    if (match) return match;
+  }
+  return null;
 }
 
 /**
  * Finds, for each paint of a palette, the nearest paint of the same type within `target`, which is
- * `{brandId}` or `{paintIds}`. Returns:
+ * `{paintIds}` or `{brandId, lines}`; see getLinePaintIds for the preferred `lines`. Returns:
  * - `swaps`: `[{paint, replacement, deltaE, isRecommended, isReplacementShared}]`, where the last
  *   means that the converted palette would use `replacement` for another paint too;
  * - `keptPaints`: those already within `target`;
  * - `unmatchedPaints`: those with no color or no candidate of their type.
  */
 export function planPaletteConversion(entries, { catalog, matcher, target }) {
-  const { isQualified, filter } = createTargetCriteria(target);
+  const { isQualified, filters } = createTargetCriteria(catalog, target);
   const keptPaints = [];
   const unmatchedPaints = [];
   const swaps = [];
@@ -45,7 +51,7 @@ export function planPaletteConversion(entries, { catalog, matcher, target }) {
       keptPaints.push(paint);
       continue;
     }
-    const match = findReplacement(matcher, paint, filter);
+    const match = findReplacement(matcher, paint, filters);
     if (match) {
       swaps.push({ paint, replacement: match.paint, deltaE: match.deltaE });
     } else {

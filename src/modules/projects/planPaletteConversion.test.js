@@ -40,6 +40,27 @@ test('a paint is swapped for the nearest owned paint', () => {
   ]);
 });
 
+test('a replacement comes from the preferred line', () => {
+  const plan = planConversion([MEPHISTON_RED], { brandId: 'vallejo', lines: ['Model Air'] });
+
+  expect(plan.swaps).toMatchObject([{ replacement: { line: 'Model Air' } }]);
+});
+
+test('without preferred lines an airbrush paint is not a replacement', () => {
+  const airbrushPaint = catalog.getAllPaints().find(paint => paint.line === 'Model Air');
+  const paint = { ...airbrushPaint, id: 'other-brand-paint', brandId: 'other-brand' };
+
+  const [swap] = planConversion([paint], { brandId: 'vallejo' }).swaps;
+
+  expect(swap.replacement.line).not.toMatch(/Air/);
+});
+
+test('a type that the preferred line lacks is found in another line of the brand', () => {
+  const plan = planConversion([NULN_OIL], { brandId: 'vallejo', lines: ['Model Air'] });
+
+  expect(plan.swaps).toMatchObject([{ replacement: { brandId: 'vallejo', finish: 'wash' } }]);
+});
+
 test('a paint used by several entries yields one swap', () => {
   const plan = planConversion([MEPHISTON_RED, MEPHISTON_RED], { brandId: 'vallejo' });
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { NavigationHeader } from '../../components/NavigationHeader';
@@ -6,12 +7,14 @@ import { useOverlays } from '../../components/overlays/useOverlays';
 import { PaintRow } from '../../components/PaintRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { SPACING } from '../../components/theme/scales';
 import { useCatalog } from '../../modules/app/useCatalog';
 import { useStoreState } from '../../modules/app/useStores';
 import { applyPaintSwaps, revertPaintSwaps } from '../../modules/projects/applyPaintSwaps';
 import { getPalettePaints } from '../../modules/projects/palettePaints';
 import { OwnedBadge } from '../shared/OwnedBadge';
 import { ConversionPreview } from './ConversionPreview';
+import { LineChips } from './LineChips';
 import { SwapRow } from './SwapRow';
 import { TargetChips } from './TargetChips';
 import { usePaletteConversion } from './usePaletteConversion';
@@ -23,7 +26,7 @@ export function ConvertPaletteScreen({ navigation, route }) {
   const editPalette = useStoreState('projects', state => state.editPalette);
   const catalog = useCatalog();
   const conversion = usePaletteConversion(projectId);
-  const { entries, plan, brand, acceptedSwaps } = conversion;
+  const { entries, plan, brand, lines, selectTarget, acceptedSwaps } = conversion;
 
   function applyConversion() {
     navigation.goBack();
@@ -40,12 +43,7 @@ export function ConvertPaletteScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={
-        <>
-          <NavigationHeader title={t('projects.convert.title')} />
-          <TargetChips brand={brand} onSelect={conversion.selectBrand} />
-        </>
-      }
+      header={<NavigationHeader title={t('projects.convert.title')} />}
       footer={
         <Button
           label={t('projects.convert.apply', { count: acceptedSwaps.length })}
@@ -54,6 +52,20 @@ export function ConvertPaletteScreen({ navigation, route }) {
         />
       }
     >
+      <View style={styles.targets}>
+        <TargetChips
+          brand={brand}
+          onSelect={selectedBrand => selectTarget({ brand: selectedBrand, lines: [] })}
+        />
+        {brand && (
+          <LineChips
+            key={brand.id}
+            brandId={brand.id}
+            lines={lines}
+            onChange={selectedLines => selectTarget({ brand, lines: selectedLines })}
+          />
+        )}
+      </View>
       <ConversionPreview paints={getPalettePaints(catalog, entries)} swaps={acceptedSwaps} />
       {plan.swaps.length === 0 ? (
         <Banner
@@ -102,3 +114,5 @@ function PaintSection({ paints, ...props }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ targets: { gap: SPACING.sm, marginHorizontal: -SPACING.lg } });

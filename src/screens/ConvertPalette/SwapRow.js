@@ -5,6 +5,7 @@ import { ColorStrip } from '../../components/ColorStrip';
 import { Text } from '../../components/Text';
 import { RADII, SPACING } from '../../components/theme/scales';
 import { Touchable } from '../../components/Touchable';
+import { getCloseness } from '../../modules/matching/getCloseness';
 import { formatDeltaE } from '../../utils/color/formatDeltaE';
 import { joinDetails } from '../../utils/joinDetails';
 import { OwnedBadge } from '../shared/OwnedBadge';
@@ -26,7 +27,7 @@ export function SwapRow({ swap, isAccepted, onToggle }) {
     >
       <ColorStrip
         paints={[paint, replacement]}
-        height={48}
+        height={56}
         borderRadius={RADII.swatch}
         style={styles.swatch}
       />
@@ -38,15 +39,18 @@ export function SwapRow({ swap, isAccepted, onToggle }) {
         <Text variant="caption" color="textMuted">
           {joinDetails(replacement.brandName, replacement.line, replacement.sku)}
         </Text>
-        <OwnedBadge paintId={replacement.id} />
+        <View style={styles.details}>
+          <Text variant="captionStrong">
+            {t('projects.palette.deltaE', { value: formatDeltaE(deltaE) })}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t(`results.closeness.${getCloseness(deltaE)}`)}
+          </Text>
+          <OwnedBadge paintId={replacement.id} />
+        </View>
         {warning !== '' && <Text variant="captionMedium">{warning}</Text>}
       </View>
-      <View style={styles.trailing}>
-        <Checkmark isChecked={isAccepted} />
-        <Text variant="captionStrong">
-          {t('projects.palette.deltaE', { value: formatDeltaE(deltaE) })}
-        </Text>
-      </View>
+      <Checkmark isChecked={isAccepted} />
     </Touchable>
   );
 }
@@ -59,7 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  swatch: { width: 60 },
+  swatch: { width: 56 },
   labels: { flex: 1 },
-  trailing: { alignItems: 'flex-end', gap: SPACING.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -13,26 +13,27 @@ export function usePaletteConversion(projectId) {
   const matcher = usePaintMatcher();
   const entries = useStoreState('projects', state => getProjectEntries(state, projectId));
   const ownedPaintIds = useStoreState('inventory', getOwnedPaintIds);
-  const [brand, setBrand] = useState(null);
+  const [{ brand, lines }, setTarget] = useState({ brand: null, lines: [] });
   // Paints whose swap the painter set against its recommendation.
   const [toggledPaintIds, setToggledPaintIds] = useState([]);
 
   const plan = useMemo(() => {
-    const target = brand ? { brandId: brand.id } : { paintIds: ownedPaintIds };
+    const target = brand ? { brandId: brand.id, lines } : { paintIds: ownedPaintIds };
     return planPaletteConversion(entries, { catalog, matcher, target });
-  }, [brand, catalog, entries, matcher, ownedPaintIds]);
+  }, [brand, catalog, entries, lines, matcher, ownedPaintIds]);
 
   return {
     entries,
     brand,
+    lines,
     plan,
     hasCandidates: brand !== null || ownedPaintIds.length > 0,
     acceptedSwaps: plan.swaps.filter(
       swap => swap.isRecommended !== toggledPaintIds.includes(swap.paint.id),
     ),
     toggleSwap: swap => setToggledPaintIds(paintIds => xor(paintIds, [swap.paint.id])),
-    selectBrand(selectedBrand) {
-      setBrand(selectedBrand);
+    selectTarget(target) {
+      setTarget(target);
       setToggledPaintIds([]);
     },
   };

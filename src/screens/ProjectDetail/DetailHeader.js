@@ -19,7 +19,7 @@ export function DetailHeader({ project, isOverPhoto, hasTitle, width }) {
   const variant = isOverPhoto ? 'media' : 'muted';
   return (
     <View style={[styles.header, { width, paddingTop: insets.top }, !isOverPhoto && styles.opaque]}>
-      {isOverPhoto && <StatusBarScrim height={insets.top * 1.5} />}
+      {isOverPhoto && <StatusBarScrim height={insets.top} />}
       <NavigationHeader title={hasTitle ? project.name : null} buttonVariant={variant}>
         <IconButton
           label={t('projects.detail.actions')}
@@ -41,7 +41,7 @@ function StatusBarScrim({ height }) {
     <Svg aria-hidden width="100%" height={height} style={styles.scrim}>
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors.background} stopOpacity={0.75} />
+          <Stop offset={0} stopColor={colors.background} stopOpacity={0.6} />
           <Stop offset={1} stopColor={colors.background} stopOpacity={0} />
         </LinearGradient>
       </Defs>

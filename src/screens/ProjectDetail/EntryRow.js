@@ -15,6 +15,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { OwnedBadge } from '../shared/OwnedBadge';
 import { createMoveActions } from '../shared/projects/createMoveActions';
 import { DragHandle } from '../shared/projects/SortableList';
+import { useIsNarrow } from '../shared/results/useIsNarrow';
 import { useEntryActions } from './useEntryActions';
 
 const MAX_DETAIL_COUNT = 2;
@@ -35,6 +36,7 @@ export function EntryRow({ entry, index, entryCount, onMove }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const catalog = useCatalog();
+  const isNarrow = useIsNarrow();
   const showEntryActions = useEntryActions(entry);
   const color = resolveEntryColor(catalog, entry);
   const name = entry.mixture
@@ -50,6 +52,12 @@ export function EntryRow({ entry, index, entryCount, onMove }) {
     entry.mixture ? t('projects.palette.mixture') : color.brandName,
     color.line,
   ].filter(Boolean);
+
+  const badge = entry.mixture ? (
+    <MixtureBadge components={entry.mixture.components} />
+  ) : (
+    <OwnedBadge paintId={entry.paintId} isNeeded />
+  );
 
   function handlePress() {
     const moveActions = createMoveActions(t, {
@@ -69,12 +77,9 @@ export function EntryRow({ entry, index, entryCount, onMove }) {
           <Text variant="caption" color="textMuted">
             {joinDetails(...details.slice(0, MAX_DETAIL_COUNT))}
           </Text>
+          {isNarrow && badge}
         </View>
-        {entry.mixture ? (
-          <MixtureBadge components={entry.mixture.components} />
-        ) : (
-          <OwnedBadge paintId={entry.paintId} isNeeded />
-        )}
+        {!isNarrow && badge}
       </Touchable>
       <DragHandle />
     </View>

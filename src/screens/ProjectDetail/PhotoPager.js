@@ -1,7 +1,9 @@
 import clamp from 'lodash/clamp';
+import Pipette from 'lucide-react-native/icons/pipette';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { MEDIA_COLORS } from '../../components/theme/colors';
 import { RADII, SPACING } from '../../components/theme/scales';
@@ -39,27 +41,30 @@ export function PhotoPager({ photos, groups, frame }) {
           />
         )}
       />
-      {photos.length > 1 && (
-        <View aria-hidden style={styles.position}>
+      <View aria-hidden style={styles.hint}>
+        <Icon icon={Pipette} size={16} color={MEDIA_COLORS.foreground} />
+        {photos.length > 1 && (
           <Text variant="captionStrong" color={MEDIA_COLORS.foreground}>
             {t('projects.photos.position', {
               number: clamp(pageIndex + 1, 1, photos.length),
               photoCount: photos.length,
             })}
           </Text>
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  position: {
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
     position: 'absolute',
     right: SPACING.md,
     bottom: SPACING.md,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.xs,
+    padding: SPACING.sm,
     borderRadius: RADII.pill,
     backgroundColor: MEDIA_COLORS.control,
     pointerEvents: 'none',

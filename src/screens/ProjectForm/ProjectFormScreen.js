@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { FormTextField } from '../../components/FormTextField';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
 import { useStores } from '../../modules/app/useStores';
@@ -14,7 +15,6 @@ import {
   projectFieldsSchema,
 } from '../../modules/projects/project';
 import { getProject } from '../../modules/projects/projectSelectors';
-import { FormTextField } from '../shared/projects/FormTextField';
 import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
 import { CategoryField } from './CategoryField';
 import { StatusField } from './StatusField';
@@ -65,6 +65,7 @@ export function ProjectFormScreen({ navigation, route }) {
       }
     >
       <FormTextField
+        errorArea="projects"
         control={control}
         name="name"
         label={t('projects.form.name')}
@@ -74,6 +75,7 @@ export function ProjectFormScreen({ navigation, route }) {
         enterKeyHint="done"
       />
       <FormTextField
+        errorArea="projects"
         control={control}
         name="notes"
         label={t('projects.form.notes')}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { FormTextField } from '../../../components/FormTextField';
 import { SPACING } from '../../../components/theme/scales';
 import { useStoreState } from '../../../modules/app/useStores';
 import { entryFieldsSchema } from '../../../modules/projects/paletteEntry';
@@ -18,7 +19,6 @@ import { filterProjects } from '../../../modules/projects/projectSelectors';
 import { translateError } from '../translateError';
 import { DraftPreview } from './DraftPreview';
 import { EntryFields } from './EntryFields';
-import { FormTextField } from './FormTextField';
 import { ProjectChoice } from './ProjectChoice';
 
 const existingProjectSchema = entryFieldsSchema;
@@ -60,6 +60,7 @@ export function AddToProjectForm({ drafts, onSave }) {
       {!project && (
         <View style={styles.inset}>
           <FormTextField
+            errorArea="projects"
             control={control}
             name="name"
             label={t('projects.addToProject.projectName')}

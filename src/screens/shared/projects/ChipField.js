@@ -3,10 +3,10 @@ import { ChipRow } from '../../../components/ChipRow';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../components/theme/scales';
 
-/** A labelled, scrolling row of chips of which one can be selected. */
-export function ChipField({ label, children }) {
+/** A labelled, scrolling row of chips. */
+export function ChipField({ label, role = 'radiogroup', children }) {
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View role={role} aria-label={label}>
       <Text aria-hidden variant="captionStrong" color="textMuted" style={styles.label}>
         {label}
       </Text>

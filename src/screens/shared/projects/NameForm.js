@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { FormTextField } from '../../../components/FormTextField';
 import { SPACING } from '../../../components/theme/scales';
-import { FormTextField } from './FormTextField';
 
 /** The content of a sheet that asks for one name. `schema` validates `{name}`. */
 export function NameForm({ label, schema, initialName = '', maxLength, onSubmit }) {
@@ -18,6 +18,7 @@ export function NameForm({ label, schema, initialName = '', maxLength, onSubmit 
   return (
     <View style={styles.form}>
       <FormTextField
+        errorArea="projects"
         control={control}
         name="name"
         label={label}

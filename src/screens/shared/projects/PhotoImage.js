@@ -27,7 +27,6 @@ export function PhotoImage({ photo, isCompact, style, imageStyle, children }) {
       {photo && !isMissing ? (
         <Image
           aria-hidden
-          testID="project-photo"
           source={{ uri: files.getFileUri(getPhotoPath(files, photo.fileName)) }}
           // Decodes at the size of the view; a 2048 px bitmap takes up to 16 MB.
           resizeMethod="resize"

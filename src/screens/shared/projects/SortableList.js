@@ -19,6 +19,8 @@ export function SortableList({ records, renderRecord, scrollRef, onMove }) {
       scrollableRef={scrollRef}
       overDrag="none"
       dragActivationDelay={0}
+      // Activation takes a frame, in which a fast finger exceeds the default of 5 points.
+      dragActivationFailOffset={TOUCH_TARGET_SIZE}
       enableActiveItemSnap={false}
       activeItemScale={1}
       // A faded swatch would show a wrong color.
@@ -37,7 +39,7 @@ export function SortableList({ records, renderRecord, scrollRef, onMove }) {
 export function DragHandle() {
   return (
     <Sortable.Handle>
-      <View aria-hidden testID="drag-handle" style={styles.handle}>
+      <View aria-hidden style={styles.handle}>
         <Icon icon={GripVertical} size={18} color="textMuted" />
       </View>
     </Sortable.Handle>

@@ -5,10 +5,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { FormTextField } from '../../../components/FormTextField';
 import { SPACING } from '../../../components/theme/scales';
 import { MAX_ENTRY_TEXT_LENGTH } from '../../../modules/projects/paletteEntry';
 import { ChipField } from './ChipField';
-import { FormTextField } from './FormTextField';
 
 /** An optional short text: one tap on a suggestion, a second tap to clear it, or typed. */
 export function SuggestionField({ control, name, label, suggestions }) {
@@ -29,6 +29,7 @@ export function SuggestionField({ control, name, label, suggestions }) {
       <ChipField label={label}>
         <Chip
           label={t('projects.entry.customValue')}
+          aria-label={t(`projects.entry.custom.${name}`)}
           icon={Pencil}
           onPress={() => setIsTyping(true)}
         />
@@ -45,6 +46,7 @@ export function SuggestionField({ control, name, label, suggestions }) {
       {isTyping && (
         <View style={styles.input}>
           <FormTextField
+            errorArea="projects"
             control={control}
             name={name}
             label={t(`projects.entry.custom.${name}`)}

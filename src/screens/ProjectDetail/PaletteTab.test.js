@@ -1,0 +1,128 @@
+import { screen } from '@testing-library/react-native';
+import {
+  KHORNE_RED,
+  LEADBELCHER,
+  MACRAGGE_BLUE,
+  MEPHISTON_RED,
+  NULN_OIL,
+  WHITE_SCAR,
+} from '../../../test/fixtures/paints';
+import { createProjectContext } from '../../../test/fixtures/projects';
+import { pressButton, readStoredState, renderProject } from '../../../test/projectSteps';
+import { getProjectEntries } from '../../modules/projects/projectSelectors';
+
+const DRAFTS = [
+  { paint: MEPHISTON_RED, modelPart: 'Shield', label: 'base', sample: KHORNE_RED, deltaE: 9 },
+  { paint: NULN_OIL, modelPart: 'Shield', label: 'shade' },
+  { paint: MACRAGGE_BLUE, modelPart: 'Armour' },
+];
+
+async function renderPalette() {
+  const context = await createProjectContext({ drafts: DRAFTS });
+  context.stores.inventory.getState().addPaint(NULN_OIL);
+  async function readEntries() {
+    return getProjectEntries(
+      await readStoredState(context.services, 'projects'),
+      context.project.id,
+    );
+  }
+  return { ...context, readEntries, user: await renderProject(context) };
+}
+
+test('each entry shows whether its paint is owned', async () => {
+  await renderPalette();
+
+  expect(screen.getByRole('button', { name: /Nuln Oil/ })).toHaveTextContent(/owned ×1/);
+  expect(screen.getByRole('button', { name: /Macragge Blue/ })).toHaveTextContent(/to buy/);
+});
+
+test('one tap puts the unowned paints on the shopping list', async () => {
+  const { user, services } = await renderPalette();
+
+  await pressButton(user, 'Add 2 paints to shopping list');
+
+  expect((await readStoredState(services, 'shopping')).items).toMatchObject([
+    { paintId: MEPHISTON_RED.id },
+    { paintId: MACRAGGE_BLUE.id },
+  ]);
+});
+
+test('a paint found by search joins the model part with a suggested label', async () => {
+  const { user, readEntries } = await renderPalette();
+  await pressButton(user, 'Add paint to Armour');
+  await user.paste(screen.getByRole('searchbox'), 'leadbelcher');
+  await pressButton(user, /Leadbelcher/);
+  await user.press(await screen.findByRole('radio', { name: 'highlight' }));
+
+  await pressButton(user, 'Add to palette');
+
+  expect((await readEntries()).at(-1)).toMatchObject({
+    paintId: LEADBELCHER.id,
+    modelPart: 'Armour',
+    label: 'highlight',
+  });
+});
+
+test('a label can be typed', async () => {
+  const { user, readEntries } = await renderPalette();
+  await pressButton(user, /Mephiston Red/);
+  await pressButton(user, 'Edit label and model part');
+  await pressButton(user, 'Your own label');
+  await user.paste(screen.getByDisplayValue('base'), 'drybrush');
+
+  await pressButton(user, 'Save');
+
+  expect((await readEntries())[0].label).toBe('drybrush');
+});
+
+test('Move down reorders an entry without a drag', async () => {
+  const { user, readEntries } = await renderPalette();
+  await pressButton(user, /Mephiston Red/);
+
+  await pressButton(user, 'Move down');
+
+  expect((await readEntries()).map(entry => entry.label)).toEqual(['shade', 'base', '']);
+});
+
+test('moving a model part renumbers it', async () => {
+  const { user } = await renderPalette();
+  await pressButton(user, '2. Armour');
+
+  await pressButton(user, 'Move up');
+
+  expect(await screen.findByRole('button', { name: '1. Armour' })).toBeOnTheScreen();
+});
+
+test('a swapped paint shows its recomputed ΔE', async () => {
+  const { user } = await renderPalette();
+  await pressButton(user, /Mephiston Red/);
+  await pressButton(user, 'Swap paint');
+
+  await pressButton(user, /Khorne Red/);
+
+  expect(await screen.findByText('base · ΔE 0.00')).toBeOnTheScreen();
+});
+
+test('Undo restores a removed entry at its index', async () => {
+  const { user, readEntries } = await renderPalette();
+  const entriesBefore = await readEntries();
+  await pressButton(user, /Mephiston Red/);
+  await pressButton(user, 'Remove from palette');
+  expect(await readEntries()).toHaveLength(2);
+
+  await pressButton(user, 'Undo');
+
+  expect(await readEntries()).toEqual(entriesBefore);
+});
+
+test('a mixture is named by its parts', async () => {
+  const components = [
+    { paint: MACRAGGE_BLUE, partCount: 2 },
+    { paint: WHITE_SCAR, partCount: 1 },
+  ];
+  const drafts = [{ mixture: { components, rgb: MACRAGGE_BLUE.rgb } }];
+
+  await renderProject(await createProjectContext({ drafts }));
+
+  expect(screen.getByText('2 Macragge Blue + 1 White Scar')).toBeOnTheScreen();
+});
