@@ -19,11 +19,11 @@
         </header>
         <div class="photos">
           <button value="daylight">
-            <img src="../test/fixtures/images/knight.jpg" alt="" loading="lazy" />
+            <img src="../test/fixtures/images/knight.jpg" alt="" />
             Knight in daylight
           </button>
           <button value="warmLamp">
-            <img src="../test/fixtures/images/knight-warm-lamp.jpg" alt="" loading="lazy" />
+            <img src="../test/fixtures/images/knight-warm-lamp.jpg" alt="" />
             Knight under a warm lamp
           </button>
         </div>

@@ -43,16 +43,20 @@ function startGesture({ target, clientX, clientY }) {
   return { position, move, end };
 }
 
-/** A trackpad pinch also arrives as a wheel event with `ctrlKey`. */
-function listenForWheelPinch() {
+/** Turns Ctrl or Command with the wheel into a pinch, and a drag with Shift into a two-finger pan. */
+export function simulateTwoFingerGestures() {
   let gesture = null;
-  let timer;
+  let isDragging = false;
+  let wheelTimer;
 
   function endGesture() {
-    gesture.end();
+    clearTimeout(wheelTimer);
+    gesture?.end();
     gesture = null;
+    isDragging = false;
   }
 
+  // A trackpad pinch also arrives as a wheel event with `ctrlKey`.
   function handleWheel(event) {
     if (!event.ctrlKey && !event.metaKey) return;
     event.preventDefault();
@@ -60,36 +64,27 @@ function listenForWheelPinch() {
     const delta = clamp(event.deltaY, -MAX_WHEEL_DELTA, MAX_WHEEL_DELTA);
     const span = gesture.position.span * 2 ** (-delta / WHEEL_DELTA_PER_DOUBLING);
     gesture.move({ span: clamp(span, MIN_SPAN, window.innerWidth) });
-    clearTimeout(timer);
-    timer = setTimeout(endGesture, WHEEL_IDLE_TIMEOUT_MS);
+    clearTimeout(wheelTimer);
+    wheelTimer = setTimeout(endGesture, WHEEL_IDLE_TIMEOUT_MS);
   }
-
-  window.addEventListener('wheel', handleWheel, { capture: true, passive: false });
-}
-
-function listenForShiftDrag() {
-  let gesture = null;
 
   function handlePointer(event) {
     if (event.pointerType !== 'mouse') return;
-    if (event.type === 'pointerdown' && event.shiftKey) gesture = startGesture(event);
-    if (!gesture) return;
-    event.stopPropagation();
-    event.preventDefault();
-    if (event.type === 'pointermove') gesture.move({ x: event.clientX, y: event.clientY });
-    if (event.type === 'pointerup') {
-      gesture.end();
-      gesture = null;
+    if (event.type === 'pointerdown') {
+      endGesture();
+      isDragging = event.shiftKey;
     }
+    if (!isDragging && !gesture) return;
+    // While the two pointers are down, the mouse must not count as a third.
+    event.stopPropagation();
+    if (!isDragging) return;
+    gesture ??= startGesture(event);
+    if (event.type === 'pointerup') endGesture();
+    else gesture.move({ x: event.clientX, y: event.clientY });
   }
 
+  window.addEventListener('wheel', handleWheel, { capture: true, passive: false });
   for (const type of ['pointerdown', 'pointermove', 'pointerup']) {
     window.addEventListener(type, handlePointer, { capture: true });
   }
-}
-
-/** Turns Ctrl or Command with the wheel into a pinch, and a drag with Shift into a two-finger pan. */
-export function simulateTwoFingerGestures() {
-  listenForWheelPinch();
-  listenForShiftDrag();
 }

@@ -15,7 +15,7 @@ export const VIEWPORTS = {
 // A development-mode bundle loads faster than the dev server's modules and keeps React's warnings.
 const ownServer = {
   command: [
-    'npx vite build --config dev/vite.config.mjs --mode development --minify false',
+    'npx vite build --config dev/vite.config.mjs --mode development --minify false --logLevel error',
     `npx vite preview --config dev/vite.config.mjs --port ${OWN_SERVER_PORT} --strictPort`,
   ].join(' && '),
   env: { NODE_ENV: 'development' },
