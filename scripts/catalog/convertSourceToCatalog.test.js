@@ -109,6 +109,7 @@ test.each([
   [{ type: 'Ink', finish: 'Metallic' }, 'metallic'],
   [{ type: 'Contrast', finish: 'Metallic' }, 'contrast'],
   [{ opacity: 'transparent' }, 'other'],
+  [{ effects: ['fluorescent'] }, 'other'],
   [{ type: 'Technical' }, 'other'],
 ])('the details %j give the finish %s', (details, expected) => {
   expect(convertProducts('example', { details })[0].finish).toBe(expected);

@@ -12,6 +12,10 @@ function isMetallic({ type, finish, effects = [] }) {
   );
 }
 
+function isTransparent({ type, opacity }) {
+  return type === 'Transparent' || opacity === 'transparent';
+}
+
 /** The order matters: a metallic Speedpaint is contrast, and a metallic ink is metallic. */
 function getSourceFinish(details) {
   if (details.type === 'Contrast') {
@@ -26,7 +30,8 @@ function getSourceFinish(details) {
   if (['Glaze', 'Ink'].includes(details.type)) {
     return 'wash';
   }
-  if (details.type === 'Transparent' || details.opacity === 'transparent') {
+  // A fluorescent color is translucent and brighter than any sRGB value, so it is not opaque.
+  if (isTransparent(details) || details.effects?.includes('fluorescent')) {
     return 'other';
   }
   return details.finish?.toLowerCase() ?? 'matte';
