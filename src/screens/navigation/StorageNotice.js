@@ -1,3 +1,4 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { createUseStyles } from '../../components/theme/createUseStyles';
 import { SPACING } from '../../components/theme/scales';
@@ -34,7 +34,7 @@ export function StorageNotice({ children }) {
 
   const banner = hasWriteFailed ? (
     <Banner tone="danger" message={t('common.storage.notSaved')}>
-      <Button label={t('common.retry')} variant="plain" onPress={flush} />
+      <IconButton label={t('common.retry')} icon={RotateCw} onPress={flush} />
     </Banner>
   ) : (
     <Banner tone="warning" message={t('common.storage.damaged')}>
