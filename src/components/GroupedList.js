@@ -2,12 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import chunk from 'lodash/chunk';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Text } from './Text';
+import { GroupHeader } from './GroupHeader';
 import { createUseStyles } from './theme/createUseStyles';
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from './theme/scales';
+import { RADII, SPACING } from './theme/scales';
+import { useIsNarrow } from './theme/useIsNarrow';
 
 // FlashList would otherwise follow the first visible row when the list is sorted or filtered.
 const SCROLL_ANCHORING = { disabled: true };
+
+function getId(item) {
+  return item.id;
+}
 
 function flattenGroups(groups, columnCount, getItemKey) {
   return groups.flatMap(group => {
@@ -36,27 +41,19 @@ export function GroupedList({
   ...props
 }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const rows = useMemo(
     () => flattenGroups(groups, columnCount, getItemKey),
     [groups, columnCount, getItemKey],
   );
 
-  function renderHeader({ title, summary, action }) {
-    return (
-      <View style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
-          {title}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {summary}
-        </Text>
-        {action}
-      </View>
-    );
-  }
-
   function renderItems({ items, isFirst, isLast }) {
-    const cardStyle = [styles.card, isFirst && styles.cardTop, isLast && styles.cardBottom];
+    const cardStyle = [
+      styles.card,
+      isFirst && styles.cardTop,
+      isLast && styles.cardBottom,
+      !isNarrow && styles.insetCard,
+    ];
     return (
       <View style={isGrid ? styles.grid : cardStyle}>
         {Array.from({ length: columnCount }, (_, columnIndex) => (
@@ -74,7 +71,7 @@ export function GroupedList({
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       renderItem={({ item: row }) =>
-        row.type === 'header' ? renderHeader(row.group) : renderItems(row)
+        row.type === 'header' ? <GroupHeader group={row.group} /> : renderItems(row)
       }
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
@@ -85,22 +82,9 @@ export function GroupedList({
   );
 }
 
-function getId(item) {
-  return item.id;
-}
-
 const useStyles = createUseStyles(colors => ({
-  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
-  header: {
-    minHeight: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-  },
-  title: { flexGrow: 1, flexShrink: 1 },
-  grid: { flexDirection: 'row', gap: 6, paddingBottom: 6 },
+  content: { paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  grid: { flexDirection: 'row', gap: 6, paddingBottom: 6, paddingHorizontal: SPACING.lg },
   // Rows overlap by 1, because fractional row heights would leave seams in the card.
   card: {
     flexDirection: 'row',
@@ -120,5 +104,6 @@ const useStyles = createUseStyles(colors => ({
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },
+  insetCard: { marginHorizontal: SPACING.lg },
   cell: { flex: 1, justifyContent: 'center' },
 }));

@@ -3,7 +3,11 @@ const UNKNOWN_BARCODE = '4006381333931';
 
 async function openScanner(app, scannerName) {
   await app.openTab('inventory');
-  await app.tap(app.t(`scanning.${scannerName}.title`));
+  await app.waitUntilIdle();
+  const scannerButton = app.getControl(app.t(`scanning.${scannerName}.title`));
+  // A narrow screen has "Scan label" in its menu.
+  if (!(await scannerButton.isVisible())) await app.tap(app.t('common.moreActions'));
+  await app.tap(scannerButton);
 }
 
 async function scanBarcode(app, barcode) {
@@ -28,6 +32,11 @@ export const scenes = [
       await app.tap(app.t('scanning.confirmation.add'));
       await app.feedBarcode(BLACK_BARCODE);
     },
+  },
+  {
+    name: 'barcode-near-duplicates',
+    options: { demo: 'standard', catalog: 'full' },
+    run: app => scanBarcode(app, '8429551720519'),
   },
   {
     name: 'barcode-added',

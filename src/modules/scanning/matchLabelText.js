@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { memoizeByReference } from '../../utils/memoizeByReference';
 import { buildLabelIndex } from './buildLabelIndex';
@@ -52,8 +54,8 @@ function findCandidates(index, label) {
   return candidates;
 }
 
-/** Returns the values by which candidates are ordered, most significant first, larger first. */
-function getRankValues(index, label, { paint, nameWords, score }) {
+/** Returns the values that order candidates of equal score: most significant first, larger wins. */
+function getTieBreakValues(index, label, { paint, nameWords }) {
   const lineWords = index.getWords(paint.line);
   const explainedTokens = new Set(
     [...nameWords, ...index.getWords(paint.brandName), ...lineWords]
@@ -61,7 +63,6 @@ function getRankValues(index, label, { paint, nameWords, score }) {
       .filter(Boolean),
   );
   return [
-    score,
     explainedTokens.size,
     countHits(label, nameWords) - nameWords.length,
     countHits(label, lineWords) - lineWords.length,
@@ -70,9 +71,16 @@ function getRankValues(index, label, { paint, nameWords, score }) {
   ];
 }
 
-function compareCandidates(first, second) {
-  const index = first.rankValues.findIndex((value, i) => value !== second.rankValues[i]);
-  return index === -1 ? 0 : second.rankValues[index] - first.rankValues[index];
+function compareValueLists(firstValues, secondValues) {
+  const position = firstValues.findIndex((value, index) => value !== secondValues[index]);
+  return position === -1 ? 0 : secondValues[position] - firstValues[position];
+}
+
+function breakTies(index, label, candidates) {
+  return candidates
+    .map(candidate => ({ candidate, values: getTieBreakValues(index, label, candidate) }))
+    .sort((first, second) => compareValueLists(first.values, second.values))
+    .map(({ candidate }) => candidate);
 }
 
 /**
@@ -83,10 +91,12 @@ function compareCandidates(first, second) {
 export function matchLabelText(catalog, text) {
   const index = getLabelIndex(catalog.getAllPaints());
   const label = parseLabelText(index, text);
-  const rankedCandidates = findCandidates(index, label)
-    .map(candidate => ({ ...candidate, rankValues: getRankValues(index, label, candidate) }))
-    .sort(compareCandidates);
-  return uniqBy(rankedCandidates, 'paint')
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map(({ paint, score }) => ({ paint, score }));
+  const scoreGroups = Object.values(groupBy(findCandidates(index, label), 'score'));
+  let matches = [];
+  // Ties are broken only in the score groups that reach the result.
+  for (const group of sortBy(scoreGroups, ([{ score }]) => -score)) {
+    if (matches.length >= MAX_CANDIDATE_COUNT) break;
+    matches = uniqBy([...matches, ...breakTies(index, label, group)], 'paint');
+  }
+  return matches.slice(0, MAX_CANDIDATE_COUNT).map(({ paint, score }) => ({ paint, score }));
 }

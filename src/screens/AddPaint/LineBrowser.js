@@ -59,4 +59,6 @@ export function LineBrowser({ footer }) {
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingTop: SPACING.sm } });
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -7,20 +7,18 @@ import { ColorStrip } from '../../components/ColorStrip';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { RADII } from '../../components/theme/scales';
-import { useStoreState } from '../../modules/app/useStores';
-import { countOwnedPaints } from '../../modules/inventory/inventorySelectors';
 import { selectPreviewPaints } from '../../modules/inventory/listPaintLines';
+import { OwnedCount } from '../shared/inventory/OwnedCount';
 
 export function LineRow({ brandId, line }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ownedCount = useStoreState('inventory', state => countOwnedPaints(state, line.paints));
   const previewPaints = useMemo(() => selectPreviewPaints(line.paints), [line]);
 
   return (
     <ListRow
       label={line.name || t('inventory.addPaint.unnamedLine')}
-      description={t('inventory.ownedCount', { ownedCount, totalCount: line.paints.length })}
+      description={<OwnedCount paints={line.paints} />}
       trailing={
         <>
           {previewPaints.length > 0 && (

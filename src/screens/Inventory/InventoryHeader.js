@@ -4,11 +4,14 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
+import { useIsNarrow } from '../../components/theme/useIsNarrow';
 import { TitleHeader } from '../../components/TitleHeader';
 
+/** On a narrow screen the title needs the room, and "Scan label" is in the toolbar's menu only. */
 export function InventoryHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <TitleHeader title={t('common.tabs.inventory')}>
       <IconButton
@@ -16,11 +19,13 @@ export function InventoryHeader() {
         icon={ScanBarcode}
         onPress={() => navigation.navigate('ScanBarcode')}
       />
-      <IconButton
-        label={t('scanning.label.title')}
-        icon={ScanText}
-        onPress={() => navigation.navigate('ScanLabel')}
-      />
+      {!isNarrow && (
+        <IconButton
+          label={t('scanning.label.title')}
+          icon={ScanText}
+          onPress={() => navigation.navigate('ScanLabel')}
+        />
+      )}
       <IconButton
         label={t('inventory.addPaint.title')}
         icon={Plus}

@@ -1,12 +1,13 @@
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { PaintRow } from '../../components/PaintRow';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/scales';
+import { MAX_REGULAR_FONT_SCALE } from '../../components/theme/useIsNarrow';
 import { useStoreState } from '../../modules/app/useStores';
 import { MAX_QUANTITY } from '../../modules/inventory/inventoryItem';
 import { getInventoryItem } from '../../modules/inventory/inventorySelectors';
@@ -33,7 +34,18 @@ export const InventoryRow = memo(function InventoryRow({ paint, showsBrand }) {
   const setQuantity = useStoreState('inventory', state => state.setQuantity);
   const itemActions = useItemActions(paint);
   const removeItem = useItemRemoval();
+  // With large text, a stepper beside the name would break its words.
+  const isStacked = useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
   if (!item) return null;
+
+  const stepper = (
+    <Stepper
+      label={t('inventory.quantityOf', { name: paint.name })}
+      value={item.quantity}
+      max={MAX_QUANTITY}
+      onChange={quantity => setQuantity(paint, quantity)}
+    />
+  );
 
   return (
     <SwipeToDelete itemKey={paint.id} onDelete={() => removeItem(paint)}>
@@ -42,23 +54,18 @@ export const InventoryRow = memo(function InventoryRow({ paint, showsBrand }) {
         subtitle={joinDetails(showsBrand && paint.brandName, paint.line, paint.sku)}
         badge={item.note !== '' && <NotePreview note={item.note} />}
         isMuted={item.quantity === 0}
-        action={
-          <Stepper
-            label={t('inventory.quantityOf', { name: paint.name })}
-            value={item.quantity}
-            max={MAX_QUANTITY}
-            onChange={quantity => setQuantity(paint, quantity)}
-          />
-        }
+        action={!isStacked && stepper}
         style={styles.row}
         {...itemActions}
       />
+      {isStacked && <View style={styles.stackedStepper}>{stepper}</View>}
     </SwipeToDelete>
   );
 });
 
 const styles = StyleSheet.create({
   row: { paddingRight: SPACING.md },
+  stackedStepper: { alignSelf: 'flex-end', marginRight: SPACING.md, marginBottom: SPACING.sm },
   note: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   noteText: { flex: 1 },
 });

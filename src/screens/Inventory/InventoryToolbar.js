@@ -4,6 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import List from 'lucide-react-native/icons/list';
 import Palette from 'lucide-react-native/icons/palette';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { useOverlays } from '../../components/overlays/useOverlays';
 import { SearchField } from '../../components/SearchField';
 import { RADII, SPACING } from '../../components/theme/scales';
+import { useIsNarrow } from '../../components/theme/useIsNarrow';
 import { useInventoryExport } from '../shared/transfer/useInventoryExport';
 import { useSetting } from '../shared/useSetting';
 
@@ -18,6 +20,7 @@ export function InventoryToolbar({ query, onChangeQuery }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showActionSheet } = useOverlays();
+  const isNarrow = useIsNarrow();
   const exportInventory = useInventoryExport();
   const [layout, setLayout] = useSetting('inventoryLayout');
   const isGrid = layout === 'grid';
@@ -26,6 +29,11 @@ export function InventoryToolbar({ query, onChangeQuery }) {
     showActionSheet({
       title: t('common.tabs.inventory'),
       actions: [
+        isNarrow && {
+          label: t('scanning.label.title'),
+          icon: ScanText,
+          onPress: () => navigation.navigate('ScanLabel'),
+        },
         {
           label: t('inventory.customPaint.create'),
           icon: Palette,

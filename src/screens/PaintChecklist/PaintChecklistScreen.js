@@ -10,9 +10,10 @@ import { SPACING } from '../../components/theme/scales';
 import { useCatalog } from '../../modules/app/useCatalog';
 import { sortPaints } from '../../modules/inventory/sortPaints';
 import { joinDetails } from '../../utils/joinDetails';
+import { OwnedCount } from '../shared/inventory/OwnedCount';
 import { useListColumnCount } from '../shared/inventory/useListColumnCount';
-import { ChecklistActions } from './ChecklistActions';
 import { ChecklistRow } from './ChecklistRow';
+import { SelectAllChip } from './SelectAllChip';
 
 const SORT_KEYS = ['name', 'sku', 'color'];
 
@@ -38,7 +39,11 @@ export function PaintChecklistScreen({ route }) {
       { key: 'discontinued', title: t('common.discontinued'), items: discontinuedPaints },
     ]
       .filter(group => group.items.length > 0)
-      .map(group => ({ ...group, action: <ChecklistActions paints={group.items} /> }));
+      .map(group => ({
+        ...group,
+        summary: <OwnedCount paints={group.items} />,
+        action: <SelectAllChip paints={group.items} />,
+      }));
   }, [catalog, brandId, line, sortKey, t]);
 
   return (

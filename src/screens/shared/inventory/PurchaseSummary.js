@@ -1,18 +1,22 @@
 import sumBy from 'lodash/sumBy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../components/theme/scales';
+import { useIsNarrow } from '../../../components/theme/useIsNarrow';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 
 const MAX_SWATCH_COUNT = 4;
+const MIN_LABEL_WIDTH = 84;
 
 /** The running count of `purchases` (at least one), the last paints and, with `onUndo`, Undo. */
 export function PurchaseSummary({ purchases, onUndo }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const swatchCount = useIsNarrow() ? 1 : MAX_SWATCH_COUNT;
   const lastPaintName = purchases.at(-1).paint.name;
   const countText = t('inventory.addedCount', {
     count: sumBy(purchases, purchase => purchase.addition.addedQuantity),
@@ -21,14 +25,14 @@ export function PurchaseSummary({ purchases, onUndo }) {
 
   return (
     <View style={styles.summary}>
-      <View style={styles.labels}>
+      <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <Text variant="captionStrong">{countText}</Text>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
           {lastPaintName}
         </Text>
       </View>
       <View aria-hidden style={styles.swatches}>
-        {purchases.slice(-MAX_SWATCH_COUNT).map(({ paint }, index) => (
+        {purchases.slice(-swatchCount).map(({ paint }, index) => (
           <Swatch key={index} paint={paint} size={24} />
         ))}
       </View>
@@ -45,7 +49,7 @@ export function PurchaseSummary({ purchases, onUndo }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  labels: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  labels: { flexGrow: 1 },
   swatches: { flexDirection: 'row', gap: 3 },
 });

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { useOverlays } from '../../components/overlays/useOverlays';
-import { Text } from '../../components/Text';
 import { useStores, useStoreState } from '../../modules/app/useStores';
 import { countOwnedPaints, getOwnedQuantity } from '../../modules/inventory/inventorySelectors';
 
-/** The owned count of `paints`, and "Select all", which adds one of each that is not owned. */
-export function ChecklistActions({ paints }) {
+/** Adds one of each of `paints` that is not owned, with Undo. */
+export function SelectAllChip({ paints }) {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
   const { inventory } = useStores();
@@ -25,15 +24,10 @@ export function ChecklistActions({ paints }) {
   }
 
   return (
-    <>
-      <Text variant="caption" color="textMuted">
-        {t('inventory.ownedCount', { ownedCount, totalCount: paints.length })}
-      </Text>
-      <Chip
-        label={t('inventory.checklist.selectAll')}
-        isDisabled={ownedCount === paints.length}
-        onPress={addUnownedPaints}
-      />
-    </>
+    <Chip
+      label={t('inventory.checklist.selectAll')}
+      isDisabled={ownedCount === paints.length}
+      onPress={addUnownedPaints}
+    />
   );
 }
