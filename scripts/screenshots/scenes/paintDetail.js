@@ -56,6 +56,23 @@ export const scenes = [
     {},
   ),
   {
+    name: 'linked-barcode',
+    async run(app) {
+      await app.openTab('inventory');
+      await app.tap(app.t('scanning.barcode.title'));
+      await app.getControl(app.t('scanning.barcode.typeCode')).waitFor();
+      await app.feedBarcode('4006381333931');
+      await app.tap(app.t('scanning.searchByName'));
+      await app.page.getByRole('searchbox').fill('mephiston');
+      await app.tap(/Mephiston Red/);
+      await app.tap(app.t('scanning.confirmation.add'));
+      await app.waitUntilIdle();
+      await app.relaunch();
+      await openPaint(app, 'Mephiston Red');
+      await choosePaintAction(app, 'results.barcodes.title');
+    },
+  },
+  {
     name: 'left-catalog',
     options: { demo: 'standard' },
     async run(app) {

@@ -1,4 +1,4 @@
-import { matchHex } from '../../../test/browser/support/paintSteps';
+import { matchHex, openRowActions } from '../../../test/browser/support/paintSteps';
 
 const ARMOUR_HEX = '#22519A';
 const DEMO = { catalog: 'full', demo: 'standard' };
@@ -24,6 +24,12 @@ function createMixSteps(hex, expectedTextKey) {
   };
 }
 
+/** Runs in the page. The mix search yields through zero-delay timers, so it stops after one batch. */
+function stallZeroDelayTimers() {
+  const { setTimeout } = window;
+  window.setTimeout = (callback, delayMs) => (delayMs === 0 ? 0 : setTimeout(callback, delayMs));
+}
+
 export const scenes = [
   { name: 'matches', options: DEMO, run: createSteps(ARMOUR_HEX) },
   { name: 'long-names', options: { demo: 'longNames' }, run: createSteps('#27458F') },
@@ -32,9 +38,7 @@ export const scenes = [
     options: DEMO,
     async run(app) {
       await matchHex(app, ARMOUR_HEX);
-      await app.tap(
-        app.getControl(new RegExp(app.t('results.actions.open', { name: '' }))).first(),
-      );
+      await openRowActions(app, 0);
     },
   },
   {
@@ -78,7 +82,25 @@ export const scenes = [
   },
   {
     name: 'mix-out-of-range',
+    async run(app) {
+      await matchHex(app, '#000000');
+      for (const rowIndex of [0, 1]) {
+        await openRowActions(app, rowIndex);
+        await app.tap(app.t('results.actions.addToInventory'));
+        await app.waitUntilIdle();
+      }
+      await app.tap(app.t('common.close'));
+      await createMixSteps('#F0C020', 'results.mix.outOfRange.title')(app);
+    },
+  },
+  {
+    name: 'mix-searching',
     options: DEMO,
-    run: createMixSteps('#FF00FF', 'results.mix.outOfRange.title'),
+    async run(app) {
+      await matchHex(app, ARMOUR_HEX);
+      await app.page.evaluate(stallZeroDelayTimers);
+      await app.tap(app.t('results.tabs.mix'));
+      await app.page.getByRole('progressbar').waitFor();
+    },
   },
 ];

@@ -29,6 +29,11 @@ export function getMatchRows(app) {
   return app.page.getByRole('button', { name: /ΔE/ });
 }
 
+export function openRowActions(app, rowIndex) {
+  const namePattern = new RegExp(`^${app.t('results.actions.open', { name: '' })}`);
+  return app.tap(app.getControl(namePattern).nth(rowIndex));
+}
+
 /** Rewrites every stored reference to `paintId`, as if that paint had left the catalog. */
 export async function invalidateStoredPaintId(app, paintId) {
   const keys = await app.callService('keyValueStorage.getAllKeys');

@@ -8,7 +8,7 @@ import { formatDeltaE } from '../../../utils/color/formatDeltaE';
 import { joinDetails } from '../../../utils/joinDetails';
 import { OwnedBadge } from '../OwnedBadge';
 import { RowFrame, RowLine, RowText } from './resultRowParts';
-import { useIsNarrow } from './useIsNarrow';
+import { useRowLayout } from './useRowLayout';
 
 /**
  * A paint compared with `color` (`{hex, lab}`, and `finish` if it is a paint), which is the left
@@ -18,7 +18,7 @@ import { useIsNarrow } from './useIsNarrow';
  */
 export function MatchRow({ paint, deltaE, color, action, onPress }) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
+  const { hasScoreColumn, hasLabelColumn } = useRowLayout();
   const direction = getColorDirection(color.lab, paint.lab);
 
   const swatch = (
@@ -27,7 +27,7 @@ export function MatchRow({ paint, deltaE, color, action, onPress }) {
       sampleHex={color.hex}
       sampleFinish={color.finish}
       size={52}
-      width={isNarrow ? 52 : 64}
+      width={hasLabelColumn ? 64 : 52}
     />
   );
   const score = (
@@ -48,18 +48,18 @@ export function MatchRow({ paint, deltaE, color, action, onPress }) {
 
   return (
     <RowFrame swatch={swatch} action={action} onPress={onPress}>
-      <RowLine trailing={!isNarrow && score}>
+      <RowLine trailing={hasScoreColumn && score}>
         <RowText text={paint.name} variant="bodyStrong" color="text" />
       </RowLine>
-      <RowLine trailing={!isNarrow && assessment}>
-        <RowText text={joinDetails(paint.brandName, paint.line)} isFullWidth={!isNarrow} />
+      <RowLine trailing={hasLabelColumn && assessment}>
+        <RowText text={joinDetails(paint.brandName, paint.line)} isFullWidth={hasLabelColumn} />
         <RowText text={paint.sku} />
         <OwnedBadge paintId={paint.id} />
         <PaintTags paint={paint} />
       </RowLine>
-      {isNarrow && (
+      {!hasLabelColumn && (
         <RowLine>
-          {score}
+          {!hasScoreColumn && score}
           {assessment}
         </RowLine>
       )}

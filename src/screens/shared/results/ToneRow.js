@@ -9,7 +9,7 @@ import { joinDetails } from '../../../utils/joinDetails';
 import { OwnedBadge } from '../OwnedBadge';
 import { ResultActionsButton } from './ResultActionsButton';
 import { RowFrame, RowLine, RowText } from './resultRowParts';
-import { useIsNarrow } from './useIsNarrow';
+import { useRowLayout } from './useRowLayout';
 
 const SWATCH_SIZE = 44;
 
@@ -32,7 +32,7 @@ function UnfilledStep({ roleLabel, targetRgb }) {
 /** A step of a tone ramp: `{role, paint, targetRgb}`. Without a paint it shows its target color. */
 export function ToneRow({ step: { role, paint, targetRgb }, onPress, onShowActions }) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
+  const { hasLabelColumn } = useRowLayout();
   const roleLabel = t(`results.shades.roles.${role}`);
   if (!paint) return <UnfilledStep roleLabel={roleLabel} targetRgb={targetRgb} />;
 
@@ -43,8 +43,8 @@ export function ToneRow({ step: { role, paint, targetRgb }, onPress, onShowActio
       action={<ResultActionsButton paint={paint} onPress={onShowActions} />}
       onPress={onPress}
     >
-      {isNarrow && roleText}
-      <RowLine trailing={!isNarrow && roleText}>
+      {!hasLabelColumn && roleText}
+      <RowLine trailing={hasLabelColumn && roleText}>
         <RowText text={paint.name} variant="bodyStrong" color="text" />
       </RowLine>
       <RowLine>
