@@ -1,3 +1,4 @@
+import { openPaint } from '../../../test/browser/support/paintSteps';
 import {
   addGalleryPhoto,
   chooseProjectAction,
@@ -40,10 +41,8 @@ async function openConversion(app) {
 }
 
 async function openAddToProject(app) {
-  await app.tap(app.t('projects.dashboard.searchPaints'));
-  await app.page.getByRole('searchbox').fill('mephiston red');
-  await app.tap(getControlContaining(app, 'Mephiston Red').first());
-  await app.tap(getControlContaining(app, app.t('results.actions.addToProject').replace('…', '')));
+  await openPaint(app, 'Mephiston Red');
+  await app.tap(app.t('results.detail.addToProject'));
 }
 
 export const scenes = [
@@ -58,6 +57,10 @@ export const scenes = [
     name: 'list-no-results',
     options: DEMO,
     run: createSteps(openList, 'projects.defaultCategories.terrain'),
+  },
+  {
+    name: 'list-no-archived',
+    run: createSteps(openNewProject, 'common.back', 'projects.list.status.archived'),
   },
   { name: 'form', run: createSteps(openList, 'projects.newProject') },
   { name: 'form-invalid', run: createSteps(openList, 'projects.newProject', 'common.save') },
@@ -154,6 +157,16 @@ export const scenes = [
     },
   },
   { name: 'add-to-project', options: DEMO, run: openAddToProject },
+  {
+    name: 'add-to-new-project',
+    options: DEMO,
+    run: createSteps(
+      openAddToProject,
+      'projects.newProject',
+      'projects.entry.custom.modelPart',
+      'projects.addToProject.create',
+    ),
+  },
   { name: 'add-to-first-project', run: openAddToProject },
   { name: 'categories', options: DEMO, run: openCategories },
   {

@@ -9,12 +9,14 @@ import { useStoreState } from '../../modules/app/useStores';
 import { filterProjects } from '../../modules/projects/projectSelectors';
 import { NoActiveProjects } from '../shared/projects/NoActiveProjects';
 import { ProjectCard } from '../shared/projects/ProjectCard';
+import { useProjectColumnCount } from '../shared/projects/useProjectColumnCount';
 
 const MAX_PROJECT_COUNT = 5;
 
 export function ActiveProjects() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const cellWidth = `${Math.floor(1000 / useProjectColumnCount()) / 10}%`;
   const allProjects = useStoreState('projects', state => state.projects);
   const projects = filterProjects(allProjects, { status: 'active' }).slice(0, MAX_PROJECT_COUNT);
   if (projects.length === 0) {
@@ -28,7 +30,7 @@ export function ActiveProjects() {
   return (
     <View>
       <View style={styles.header}>
-        <Text role="heading" variant="title" style={styles.title}>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
           {t('projects.dashboard.activeProjects')}
         </Text>
         <Button
@@ -40,7 +42,9 @@ export function ActiveProjects() {
       </View>
       <View style={styles.cards}>
         {projects.map(project => (
-          <ProjectCard key={project.id} project={project} />
+          <View key={project.id} style={[styles.cell, { width: cellWidth }]}>
+            <ProjectCard project={project} />
+          </View>
         ))}
       </View>
     </View>
@@ -51,5 +55,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   link: { marginRight: -SPACING.md },
-  cards: { gap: SPACING.md },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.md / 2 },
+  cell: { padding: SPACING.md / 2 },
 });

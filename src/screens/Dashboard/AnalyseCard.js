@@ -7,7 +7,6 @@ import { Card } from '../../components/Card';
 import { ColorStrip } from '../../components/ColorStrip';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/scales';
-import { useIsTablet } from '../../components/theme/useIsTablet';
 
 const SPECTRUM = [
   '#660000',
@@ -23,13 +22,12 @@ const SPECTRUM = [
   '#45125A',
 ].map(hex => ({ hex }));
 
-export function AnalyseCard() {
+export function AnalyseCard({ style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
   return (
-    <Card>
-      <ColorStrip paints={SPECTRUM} height={isTablet ? 200 : 64} />
+    <Card style={style}>
+      <ColorStrip paints={SPECTRUM} height={64} style={styles.strip} />
       <View style={styles.content}>
         <Text color="textMuted">{t('projects.dashboard.analyseHint')}</Text>
         <Button
@@ -42,4 +40,7 @@ export function AnalyseCard() {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.md, padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  strip: { flexGrow: 1 },
+  content: { gap: SPACING.md, padding: SPACING.lg },
+});

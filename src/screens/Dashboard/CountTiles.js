@@ -35,13 +35,13 @@ function CountTile({ icon, count, label, onPress }) {
   );
 }
 
-export function CountTiles() {
+export function CountTiles({ style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ownedCount = useStoreState('inventory', state => getOwnedPaintIds(state).length);
   const shoppingCount = useStoreState('shopping', state => state.items.length);
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, style]}>
       <CountTile
         icon={Library}
         count={ownedCount}

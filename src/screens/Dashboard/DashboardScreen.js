@@ -34,21 +34,20 @@ export function DashboardScreen({ navigation }) {
         </TitleHeader>
       }
     >
-      <View style={isTablet ? styles.columns : styles.stack}>
-        <View style={[styles.stack, isTablet && styles.column]}>
-          <AnalyseCard />
-          <CountTiles />
+      <View style={styles.sections}>
+        <View style={[styles.sections, isTablet && styles.columns]}>
+          <AnalyseCard style={isTablet && styles.wideColumn} />
+          <CountTiles style={isTablet && styles.narrowColumn} />
         </View>
-        <View style={isTablet && styles.column}>
-          <ActiveProjects />
-        </View>
+        <ActiveProjects />
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: SPACING.md },
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xl },
-  column: { flex: 1 },
+  sections: { gap: SPACING.md },
+  columns: { flexDirection: 'row' },
+  wideColumn: { flex: 2 },
+  narrowColumn: { flex: 1, flexDirection: 'column', flexWrap: 'nowrap' },
 });

@@ -8,7 +8,8 @@ import { useIsTablet } from '../../components/theme/useIsTablet';
 import { DetailHeader } from './DetailHeader';
 import { PhotoPager } from './PhotoPager';
 
-const PHOTO_HEIGHT_FRACTION = 0.36;
+const PHOTO_ASPECT_RATIO = 4 / 3;
+const MAX_PHOTO_HEIGHT_FRACTION = 0.42;
 const PHOTO_WIDTH_FRACTION = 0.5;
 
 /**
@@ -27,7 +28,9 @@ export function DetailLayout({ project, photos, groups, scrollRef, children }) {
     ? { width: Math.round(width * PHOTO_WIDTH_FRACTION), height: height - insets.bottom }
     : {
         width: width - insets.left - insets.right,
-        height: Math.round(height * PHOTO_HEIGHT_FRACTION),
+        height: Math.round(
+          Math.min(width / PHOTO_ASPECT_RATIO, height * MAX_PHOTO_HEIGHT_FRACTION),
+        ),
       };
   const pager = hasPhotos && <PhotoPager photos={photos} groups={groups} frame={frame} />;
 

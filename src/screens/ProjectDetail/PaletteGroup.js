@@ -71,7 +71,7 @@ export function PaletteGroup({ projectId, group, modelPartCount, scrollRef }) {
 }
 
 const useStyles = createUseStyles(colors => ({
-  card: { paddingTop: 2, paddingBottom: SPACING.sm },
+  card: { flexGrow: 1, paddingTop: 2, paddingBottom: SPACING.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -85,7 +85,7 @@ const useStyles = createUseStyles(colors => ({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  titleText: { flexShrink: 1 },
+  titleText: { flexShrink: 1, paddingVertical: SPACING.sm },
   number: {
     minWidth: 22,
     minHeight: 22,

@@ -39,7 +39,7 @@ function ProjectDetail({ project }) {
   return (
     <DetailLayout project={project} photos={photos} groups={groups} scrollRef={scrollRef}>
       <View>
-        <Text role="heading" variant="title" style={styles.name}>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.name}>
           {project.name}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -11,14 +11,14 @@ import { PROJECT_STATUSES } from '../../modules/projects/project';
 import { filterProjects } from '../../modules/projects/projectSelectors';
 import { ProjectCard } from '../shared/projects/ProjectCard';
 import { useCategories } from '../shared/projects/useCategories';
+import { useProjectColumnCount } from '../shared/projects/useProjectColumnCount';
 import { NoMatchingProjects } from './NoMatchingProjects';
 
-const MIN_CARD_WIDTH = 340;
 const CELL_PADDING = SPACING.md / 2;
 
 export function ProjectList() {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const columnCount = useProjectColumnCount();
   const allProjects = useStoreState('projects', state => state.projects);
   const categories = useCategories();
   const [status, setStatus] = useState('active');
@@ -70,7 +70,7 @@ export function ProjectList() {
         <FlashList
           key={`${status}:${categoryId}`}
           data={projects}
-          numColumns={Math.max(1, Math.floor(width / (MIN_CARD_WIDTH * fontScale)))}
+          numColumns={columnCount}
           keyExtractor={project => project.id}
           // A new or updated project moves to the top, where it must be visible.
           maintainVisibleContentPosition={{ disabled: true }}
@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   status: { maxWidth: 420, marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
   empty: { flexGrow: 1, padding: SPACING.lg },
   list: { paddingHorizontal: SPACING.lg - CELL_PADDING, paddingBottom: SPACING.md },
-  cell: { padding: CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
 });

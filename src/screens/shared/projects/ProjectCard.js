@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { RADII, SPACING } from '../../../components/theme/scales';
+import { useIsTablet } from '../../../components/theme/useIsTablet';
 import { Touchable } from '../../../components/Touchable';
 import { joinDetails } from '../../../utils/joinDetails';
 import { PaletteStrip } from './PaletteStrip';
@@ -20,22 +21,25 @@ function describeProgress(t, { paintCount, unownedPaints }) {
   return t('projects.summary.paintsToBuy', { count: unownedPaints.length });
 }
 
-/** A project in a list: thumbnail, name, category, what is left to buy, and its colors. */
+/** A project's photo, name, category, paints to buy and colors. A tablet shows the photo large. */
 export const ProjectCard = memo(function ProjectCard({ project }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTablet = useIsTablet();
   const summary = useProjectSummary(project);
   const details = upperFirst(joinDetails(summary.categoryName, describeProgress(t, summary)));
 
   return (
-    <Card>
+    <Card style={styles.fill}>
       <Touchable
         feedback="highlight"
         aria-label={`${project.name}, ${details}`}
         onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
+        style={styles.fill}
       >
-        <View style={styles.row}>
-          <PhotoImage photo={summary.photos[0]} isCompact style={styles.thumbnail} />
+        {isTablet && <PhotoImage photo={summary.photos[0]} style={styles.cover} />}
+        <View style={[styles.row, styles.fill]}>
+          {!isTablet && <PhotoImage photo={summary.photos[0]} isCompact style={styles.thumbnail} />}
           <View style={styles.labels}>
             <Text variant="heading" numberOfLines={2}>
               {project.name}
@@ -54,6 +58,8 @@ export const ProjectCard = memo(function ProjectCard({ project }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  fill: { flexGrow: 1 },
+  cover: { width: '100%', aspectRatio: 5 / 4 },
   thumbnail: { width: 56, height: 56, borderRadius: RADII.swatch },
   labels: { flex: 1 },
 });
