@@ -1,7 +1,8 @@
 import Barcode from 'lucide-react-native/icons/barcode';
+import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useOverlays } from '../../components/overlays/useOverlays';
 import { useStores, useStoreState } from '../../modules/app/useStores';
@@ -41,9 +42,9 @@ export function BarcodeList({ paint }) {
       description={t(isLinked ? 'results.barcodes.linked' : 'results.barcodes.fromCatalog')}
       trailing={
         isLinked && (
-          <Chip
-            label={t('results.barcodes.unlink')}
-            aria-label={t('results.barcodes.unlinkBarcode', { barcode })}
+          <IconButton
+            icon={Unlink}
+            label={t('results.barcodes.unlinkBarcode', { barcode })}
             onPress={() => removeLink(barcode)}
           />
         )

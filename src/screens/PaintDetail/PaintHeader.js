@@ -1,23 +1,23 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { IconButton } from '../../components/IconButton';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Text } from '../../components/Text';
-import { useIsTablet } from '../../components/theme/useIsTablet';
 import { getContrastingHex } from '../../utils/color/contrast';
 import { useHeroColors } from './useHeroColors';
 import { usePaintMenu } from './usePaintMenu';
 
 const BUTTON_AREA_WIDTH = 64;
 
-/** Floats over the hero. With `isCollapsed` it is a bar in the paint's color, with its name. */
-export function PaintHeader({ paint, isCollapsed }) {
+/**
+ * Floats over the hero. With `isCollapsed` it is a bar in the paint's color, with its name.
+ *
+ * @param topInset The height of the status bar, if the hero draws under it.
+ */
+export function PaintHeader({ paint, topInset = 0, isCollapsed }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const isTablet = useIsTablet();
   const { background, foreground, topBackground } = useHeroColors(paint);
   const openMenu = usePaintMenu(paint);
   const statusBarForeground = isCollapsed ? foreground : getContrastingHex(topBackground);
@@ -26,11 +26,11 @@ export function PaintHeader({ paint, isCollapsed }) {
     <View
       style={[
         styles.header,
-        { paddingTop: insets.top },
+        { paddingTop: topInset },
         isCollapsed && { backgroundColor: background, pointerEvents: 'auto' },
       ]}
     >
-      {!isTablet && <FocusedStatusBar isOverDarkContent={statusBarForeground === '#FFFFFF'} />}
+      {topInset > 0 && <FocusedStatusBar isOverDarkContent={statusBarForeground === '#FFFFFF'} />}
       <NavigationHeader buttonVariant="media">
         <IconButton
           label={t('common.moreActions')}
@@ -40,7 +40,7 @@ export function PaintHeader({ paint, isCollapsed }) {
         />
       </NavigationHeader>
       {isCollapsed && (
-        <View aria-hidden style={[styles.titleArea, { top: insets.top }]}>
+        <View aria-hidden style={[styles.titleArea, { top: topInset }]}>
           <Text variant="heading" color={foreground} numberOfLines={1}>
             {paint.name}
           </Text>

@@ -12,15 +12,14 @@ import { isOnShoppingList } from '../../modules/shopping/shoppingSelectors';
 import { useAddToProject } from '../shared/projects/useAddToProject';
 import { useShoppingListToggle } from '../shared/results/useShoppingListToggle';
 import { InventorySection } from './InventorySection';
-import { PaintHero } from './PaintHero';
 
 function getNoticeName(paint) {
   if (paint.isMissing) return paint.hex ? 'missing' : 'missingWithoutColor';
   return paint.hex && !paint.isMatchable ? 'notMatchable' : null;
 }
 
-/** Everything above the results: the hero, the quantity and the paint's two main actions. */
-export function PaintOverview({ paint }) {
+/** The quantity, the paint's two main actions, and any notice about it. */
+export function PaintOverview({ paint, style }) {
   const { t } = useTranslation();
   const projectsEnabled = useStoreState('settings', state => state.projectsEnabled);
   const isListed = useStoreState('shopping', state => isOnShoppingList(state, paint.id));
@@ -29,35 +28,32 @@ export function PaintOverview({ paint }) {
   const noticeName = getNoticeName(paint);
 
   return (
-    <>
-      <PaintHero paint={paint} />
-      <View style={styles.body}>
-        <InventorySection paint={paint} />
-        <ButtonRow>
-          {projectsEnabled && (
-            <Button
-              label={t('results.detail.addToProject')}
-              icon={SwatchBook}
-              variant="secondary"
-              onPress={() => addToProject({ entries: [{ paint }] })}
-              style={styles.button}
-            />
-          )}
+    <View style={[styles.body, style]}>
+      <InventorySection paint={paint} />
+      <ButtonRow>
+        {projectsEnabled && (
           <Button
-            label={t(isListed ? 'results.detail.listed' : 'results.detail.toBuy')}
-            icon={isListed ? Check : ShoppingBasket}
-            variant={isListed ? 'primary' : 'secondary'}
-            onPress={() => toggleShoppingListItem(paint)}
+            label={t('results.detail.addToProject')}
+            icon={SwatchBook}
+            variant="secondary"
+            onPress={() => addToProject({ entries: [{ paint }] })}
             style={styles.button}
           />
-        </ButtonRow>
-        {noticeName && <Banner message={t(`results.detail.notices.${noticeName}`)} />}
-      </View>
-    </>
+        )}
+        <Button
+          label={t(isListed ? 'results.detail.listed' : 'results.detail.toBuy')}
+          icon={isListed ? Check : ShoppingBasket}
+          variant={isListed ? 'primary' : 'secondary'}
+          onPress={() => toggleShoppingListItem(paint)}
+          style={styles.button}
+        />
+      </ButtonRow>
+      {noticeName && <Banner message={t(`results.detail.notices.${noticeName}`)} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: SPACING.md, padding: SPACING.lg },
+  body: { gap: SPACING.md },
   button: { flexGrow: 1 },
 });

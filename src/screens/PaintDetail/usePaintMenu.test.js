@@ -123,3 +123,13 @@ test('Edit opens the form of a custom paint', async () => {
 
   expect(await screen.findByDisplayValue('Old Moss')).toBeOnTheScreen();
 });
+
+test('deleting a custom paint from its form leaves its detail', async () => {
+  const { press } = await openMenu(addCustomPaint, 'Old Moss');
+  await press('Edit paint');
+
+  await press('Delete paint');
+  await press('Delete');
+
+  expect(await screen.findByRole('tab', { name: 'Picker' })).toBeOnTheScreen();
+});

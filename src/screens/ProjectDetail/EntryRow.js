@@ -4,6 +4,7 @@ import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import { createUseStyles } from '../../components/theme/createUseStyles';
 import { SPACING } from '../../components/theme/scales';
+import { useIsNarrow } from '../../components/theme/useIsNarrow';
 import { Touchable } from '../../components/Touchable';
 import { useCatalog } from '../../modules/app/useCatalog';
 import { useStoreState } from '../../modules/app/useStores';
@@ -15,7 +16,6 @@ import { joinDetails } from '../../utils/joinDetails';
 import { OwnedBadge } from '../shared/OwnedBadge';
 import { createMoveActions } from '../shared/projects/createMoveActions';
 import { DragHandle } from '../shared/projects/SortableList';
-import { useIsNarrow } from '../shared/results/useIsNarrow';
 import { useEntryActions } from './useEntryActions';
 
 const MAX_DETAIL_COUNT = 2;

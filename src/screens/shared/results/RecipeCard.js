@@ -4,13 +4,15 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ColorStrip } from '../../../components/ColorStrip';
-import { PaintRow } from '../../../components/PaintRow';
+import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
 import { createUseStyles } from '../../../components/theme/createUseStyles';
 import { SPACING } from '../../../components/theme/scales';
 import { getContrastingHex } from '../../../utils/color/contrast';
 import { convertRgbToHex } from '../../../utils/color/hex';
 import { joinDetails } from '../../../utils/joinDetails';
+import { RowFrame, RowLine, RowText } from './resultRowParts';
+import { useRowLayout } from './useRowLayout';
 
 function LabelledColor({ hex, label }) {
   const styles = useStyles();
@@ -20,6 +22,23 @@ function LabelledColor({ hex, label }) {
         {label}
       </Text>
     </View>
+  );
+}
+
+function ComponentRow({ paint, partCount, onPress }) {
+  const { t } = useTranslation();
+  const { hasScoreColumn } = useRowLayout();
+  const partsText = (
+    <Text variant="bodyStrong">{t('results.mix.parts', { count: partCount })}</Text>
+  );
+  return (
+    <RowFrame swatch={<Swatch paint={paint} size={40} />} onPress={onPress}>
+      {!hasScoreColumn && partsText}
+      <RowLine trailing={hasScoreColumn && partsText}>
+        <RowText text={paint.name} variant="bodyStrong" color="text" />
+      </RowLine>
+      <RowText text={joinDetails(paint.brandName, paint.line)} />
+    </RowFrame>
   );
 }
 
@@ -45,13 +64,10 @@ export function RecipeCard({ recipe, source, onOpenPaint, onSave }) {
         style={styles.proportions}
       />
       {recipe.components.map(({ paint, partCount }) => (
-        <PaintRow
+        <ComponentRow
           key={paint.id}
           paint={paint}
-          subtitle={joinDetails(paint.brandName, paint.line)}
-          trailing={
-            <Text variant="bodyStrong">{t('results.mix.parts', { count: partCount })}</Text>
-          }
+          partCount={partCount}
           onPress={() => onOpenPaint(paint)}
         />
       ))}

@@ -6,7 +6,7 @@ const MIN_SCORE_COLUMN_WIDTH = 300;
 const MIN_LABEL_COLUMN_WIDTH = 360;
 const TABLET_PANEL_WIDTH = 384;
 
-/** Tells whether a result row has room at its right for a ΔE value, and for a longer label. */
+/** Tells whether a result row has room at its right for a ΔE or a part count, and for a longer label. */
 export function useRowLayout() {
   const { width, fontScale } = useWindowDimensions();
   const rowWidth = (useIsTablet() ? TABLET_PANEL_WIDTH : width) / fontScale;

@@ -1,5 +1,0 @@
-import { useRowLayout } from './useRowLayout';
-
-export function useIsNarrow() {
-  return !useRowLayout().hasLabelColumn;
-}
