@@ -3,7 +3,7 @@ import { computeChroma, computeHue } from './chromaAndHue';
 const MAXIMUM_NEUTRAL_CHROMA = 8;
 // CIELAB hue angles at which red, orange and brown, yellow, green, turquoise, blue, purple and
 // pink begin.
-const HUE_GROUP_START_ANGLES = [15, 48, 78, 105, 170, 225, 305, 340];
+const HUE_GROUP_START_ANGLES = [15, 48, 78, 105, 170, 225, 307, 340];
 // Exceeds the range of L*, so that the keys of two groups never overlap.
 const GROUP_KEY_RANGE = 1000;
 
