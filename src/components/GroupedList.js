@@ -57,7 +57,10 @@ export function GroupedList({
     return (
       <View style={isGrid ? styles.grid : cardStyle}>
         {Array.from({ length: columnCount }, (_, columnIndex) => (
-          <View key={columnIndex} style={styles.cell}>
+          <View
+            key={columnIndex}
+            style={[styles.cell, !isGrid && columnIndex > 0 && styles.dividedCell]}
+          >
             {columnIndex < items.length && renderItem(items[columnIndex])}
           </View>
         ))}
@@ -105,5 +108,6 @@ const useStyles = createUseStyles(colors => ({
     borderBottomRightRadius: RADII.card,
   },
   insetCard: { marginHorizontal: SPACING.lg },
+  dividedCell: { borderLeftWidth: 1, borderLeftColor: colors.border },
   cell: { flex: 1, justifyContent: 'center' },
 }));

@@ -83,6 +83,11 @@ function breakTies(index, label, candidates) {
     .map(({ candidate }) => candidate);
 }
 
+/** Builds the index ahead of the first matchLabelText call, which would otherwise wait for it. */
+export function prepareLabelIndex(catalog) {
+  getLabelIndex(catalog.getAllPaints());
+}
+
 /**
  * Returns up to 10 `{paint, score}` for the text read from a label, best first. A paint scores 1
  * for each name word on the label, at least 2 for a complete name, and 3 more for its SKU; scores

@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ColorStrip } from '../../components/ColorStrip';
-import { getFillStartHex } from '../../components/PaintFill';
 import { Text } from '../../components/Text';
-import { FONTS, RADII } from '../../components/theme/scales';
+import { FONTS, RADII, SPACING } from '../../components/theme/scales';
 import { Touchable } from '../../components/Touchable';
 import { useStoreState } from '../../modules/app/useStores';
 import { getOwnedQuantity } from '../../modules/inventory/inventorySelectors';
@@ -19,7 +18,6 @@ export const InventoryTile = memo(function InventoryTile({ paint }) {
   const quantity = useStoreState('inventory', state => getOwnedQuantity(state, paint.id));
   const itemActions = useItemActions(paint);
   const textColor = paint.hex ? getContrastingHex(paint.hex) : 'text';
-  const quantityColor = paint.hex ? getContrastingHex(getFillStartHex(paint)) : 'text';
   const quantityText = t('inventory.quantityMark', { quantity });
 
   return (
@@ -29,9 +27,17 @@ export const InventoryTile = memo(function InventoryTile({ paint }) {
       {...itemActions}
     >
       <ColorStrip paints={[paint]} borderRadius={RADII.swatch} style={StyleSheet.absoluteFill} />
-      <Text variant="tabLabel" color={quantityColor} style={styles.quantity}>
-        {quantity === 1 ? '' : quantityText}
-      </Text>
+      <View style={styles.top}>
+        {quantity !== 1 && (
+          <Text
+            variant="tabLabel"
+            color={textColor}
+            style={[styles.quantity, { backgroundColor: paint.hex }]}
+          >
+            {quantityText}
+          </Text>
+        )}
+      </View>
       <Text variant="tabLabel" color={textColor} numberOfLines={3} style={styles.name}>
         {paint.name}
       </Text>
@@ -46,7 +52,13 @@ export const InventoryTile = memo(function InventoryTile({ paint }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, minHeight: 88, padding: 6 },
-  quantity: { flexGrow: 1, textAlign: 'right', fontFamily: FONTS.semibold },
+  top: { flexGrow: 1, minHeight: SPACING.lg, alignItems: 'flex-end' },
+  // The flat background keeps the quantity readable over a metallic's sheen.
+  quantity: {
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.small,
+    fontFamily: FONTS.semibold,
+  },
   name: { fontFamily: FONTS.semibold },
   sku: { fontFamily: FONTS.regular },
 });

@@ -6,7 +6,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { createUseStyles } from '../../components/theme/createUseStyles';
-import { SPACING } from '../../components/theme/scales';
+import { RADII, SPACING } from '../../components/theme/scales';
 
 const DELETE_DISTANCE = 96;
 
@@ -57,6 +57,8 @@ const useStyles = createUseStyles(colors => ({
     justifyContent: 'flex-end',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    margin: SPACING.xs,
+    borderRadius: RADII.button,
     backgroundColor: colors.danger,
   },
 }));

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../components/overlays/useOverlays';
 import { useCatalog } from '../../modules/app/useCatalog';
-import { matchLabelText } from '../../modules/scanning/matchLabelText';
+import { matchLabelText, prepareLabelIndex } from '../../modules/scanning/matchLabelText';
 import { usePaintSelection } from '../shared/paintSearch/usePaintSelection';
 import { usePaintConfirmation } from '../shared/scanning/usePaintConfirmation';
 import { useUnknownPaintPrompt } from '../shared/scanning/useUnknownPaintPrompt';
@@ -10,11 +12,18 @@ import { LabelCandidates } from './LabelCandidates';
 /** Returns `resolveLabel(text)`, which offers the candidates and adds one to `purchaseLog`. */
 export function useLabelResolution({ purchases, addPaint }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const catalog = useCatalog();
   const { showSheet } = useOverlays();
   const confirmPaint = usePaintConfirmation();
   const identifyPaint = useUnknownPaintPrompt();
   const selectPaint = usePaintSelection();
+
+  // The index is built once the screen has opened, while the user is still aiming the camera.
+  useEffect(
+    () => navigation.addListener('transitionEnd', () => prepareLabelIndex(catalog)),
+    [navigation, catalog],
+  );
 
   async function confirmAndAdd(paint) {
     const answer = paint && (await confirmPaint(paint, { purchases }));
