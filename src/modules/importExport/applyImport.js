@@ -1,4 +1,14 @@
+import { createInventoryItem, updateInventoryItem } from '../inventory/inventoryItem';
 import { planImport } from './planImport';
+
+export function applyItemUpdates(items, updates) {
+  const itemsByPaintId = new Map(items.map(item => [item.paintId, item]));
+  for (const { paint, changes } of updates) {
+    const item = itemsByPaintId.get(paint.id) ?? createInventoryItem(paint);
+    itemsByPaintId.set(paint.id, updateInventoryItem(item, changes));
+  }
+  return [...itemsByPaintId.values()];
+}
 
 /**
  * Stores an import in one write; see `planImport`. Resolves to `{report, undoImport}`. Rejects
@@ -18,6 +28,9 @@ export async function applyImport({ stores, catalog }, entries, { mode, defaultB
   };
   const brands = catalog.getBrands();
   const plan = planImport(entries, { ...previousState, brands, mode, defaultBrandName });
-  await commitState(plan);
+  await commitState({
+    items: applyItemUpdates(previousState.items, plan.updates),
+    customPaints: plan.customPaints,
+  });
   return { report: plan.report, undoImport: () => commitState(previousState) };
 }

@@ -31,6 +31,12 @@ function getSkuKeys(paint) {
   return [key, ...aliasKeys];
 }
 
+/** Caches the name and SKU keys of `paint`, which is most of the work of indexing it. */
+export function cachePaintKeys(paint) {
+  getPaintName(paint);
+  getPaintSku(paint);
+}
+
 /** Finds the members of `paints` that share a name, SKU or word with a row, without a scan. */
 export function createPaintLookup(paints) {
   const findByWord = createLazyIndex(paints, paint => getPaintName(paint).words);
@@ -47,6 +53,7 @@ export function createPaintLookup(paints) {
   }
 
   return {
+    paints,
     findByName: createLazyIndex(paints, getNameKeys),
     findBySku: createLazyIndex(paints, getSkuKeys),
     findBySkuNumber: createLazyIndex(paints, paint => getSkuKeys(paint).map(getSkuNumber)),

@@ -1,12 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { convertCustomRecordToPaint } from '../catalog/customPaint';
-import {
-  createInventoryItem,
-  MAX_NOTE_LENGTH,
-  MAX_QUANTITY,
-  updateInventoryItem,
-} from '../inventory/inventoryItem';
+import { MAX_NOTE_LENGTH, MAX_QUANTITY, updateInventoryItem } from '../inventory/inventoryItem';
 import { createCustomRecordRegistry } from './customPaintRows';
 import { isImportedChoice } from './importChoices';
 
@@ -32,8 +27,14 @@ function combineRows(rows, item, mode) {
   };
 }
 
+function isItemUnchanged(item, changes) {
+  const { quantity, note } = updateInventoryItem(item, changes);
+  return quantity === item.quantity && note === item.note;
+}
+
 /**
- * Returns `{items, customPaints, report}`: the state after an import, and what it changes.
+ * Returns `{updates, customPaints, report}`: each paint's `{paint, changes}`, every custom record
+ * after the import, and the figures that the review shows.
  *
  * @param entries `[{row, choice}]`; see importChoices.js. Rows of one paint are summed.
  * @param options.mode `set` replaces a paint's quantity and `add` increases it.
@@ -45,6 +46,7 @@ export function planImport(entries, { items, customPaints, brands, mode, default
     convertCustomRecordToPaint(registry.findOrCreateRecord(row), brands),
   );
   const itemsByPaintId = new Map(items.map(item => [item.paintId, item]));
+  const updates = [];
   const report = {
     paints: groups.map(({ paint }) => paint),
     addedCount: 0,
@@ -58,16 +60,15 @@ export function planImport(entries, { items, customPaints, brands, mode, default
   for (const { paint, rows } of groups) {
     const item = itemsByPaintId.get(paint.id);
     const changes = combineRows(rows, item, mode);
-    const newItem = updateInventoryItem(item ?? createInventoryItem(paint), changes);
     if (changes.quantity > MAX_QUANTITY) report.cappedPaints.push(paint);
     if (changes.note.length > MAX_NOTE_LENGTH) report.shortenedNotePaints.push(paint);
 
-    if (item?.quantity === newItem.quantity && item.note === newItem.note) {
+    if (item && isItemUnchanged(item, changes)) {
       report.unchangedCount += 1;
     } else {
       report[item ? 'updatedCount' : 'addedCount'] += 1;
-      itemsByPaintId.set(paint.id, newItem);
+      updates.push({ paint, changes });
     }
   }
-  return { items: [...itemsByPaintId.values()], customPaints: registry.getRecords(), report };
+  return { updates, customPaints: registry.getRecords(), report };
 }

@@ -1,15 +1,18 @@
+import noop from 'lodash/noop';
 import uniq from 'lodash/uniq';
 import { mapInBatches } from '../../utils/mapInBatches';
 import { AGREEMENT } from './agreement';
 import { compareNames, parseName } from './compareNames';
 import { compareSkus, parseRowSku } from './compareSkus';
+import { cachePaintKeys } from './createPaintLookup';
 import { isExportedCustomPaint } from './customPaintRows';
 import { getImportIndex } from './getImportIndex';
 import { matchRowDescription } from './matchRowDescription';
 import { matchRowFields } from './matchRowFields';
 
-export const MAX_CANDIDATE_COUNT = 12;
-const BATCH_SIZE = 100;
+const MAX_CANDIDATE_COUNT = 12;
+const PAINT_BATCH_SIZE = 1000;
+const ROW_BATCH_SIZE = 100;
 const NO_RESULT = { matches: [], candidates: [] };
 
 /** Returns the paint of an exported row's id, unless the row was edited to name another paint. */
@@ -64,10 +67,21 @@ export function resolvePaintRows(catalog, rows) {
   return rows.map(row => resolvePaintRow(catalog, row));
 }
 
+function listPaintsToIndex(catalog, rows) {
+  const { findBrandScope } = getImportIndex(catalog);
+  const brandTexts = uniq(rows.filter(row => !row.paintId).map(row => row.brand));
+  const lookups = uniq(brandTexts.map(brandText => findBrandScope(brandText)?.lookup));
+  return uniq(lookups.flatMap(lookup => lookup?.paints ?? []));
+}
+
 /** Like `resolvePaintRows`, but reports progress (0 to 1) and yields between batches. */
-export function resolvePaintRowsInBatches(catalog, rows, onProgress) {
+export async function resolvePaintRowsInBatches(catalog, rows, onProgress = noop) {
+  await mapInBatches(listPaintsToIndex(catalog, rows), cachePaintKeys, {
+    batchSize: PAINT_BATCH_SIZE,
+    onProgress: progress => onProgress(progress / 2),
+  });
   return mapInBatches(rows, row => resolvePaintRow(catalog, row), {
-    batchSize: BATCH_SIZE,
-    onProgress,
+    batchSize: ROW_BATCH_SIZE,
+    onProgress: progress => onProgress((1 + progress) / 2),
   });
 }

@@ -1,28 +1,30 @@
 import Archive from 'lucide-react-native/icons/archive';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
 import { useServices } from '../../modules/app/useServices';
-import { useStores, useStoreState } from '../../modules/app/useStores';
+import { useStores } from '../../modules/app/useStores';
 import { saveBackup } from '../../modules/backup/saveBackup';
-import { ActionNote } from '../shared/transfer/ActionNote';
 import { ArchiveIllustration } from '../shared/transfer/ArchiveIllustration';
-import { formatBackupDate } from '../shared/transfer/formatBackupDate';
 import { ProgressScreen } from '../shared/transfer/ProgressScreen';
 import { RecordCounts } from '../shared/transfer/RecordCounts';
 import { TransferScreen } from '../shared/transfer/TransferScreen';
 import { translateTransferError } from '../shared/transfer/translateTransferError';
 import { useRecordCounts } from '../shared/transfer/useRecordCounts';
 import { useTransferTask } from '../shared/transfer/useTransferTask';
+import { useLastBackupLabel } from '../shared/useLastBackupLabel';
 import { BackupSaved } from './BackupSaved';
 
 export function BackupScreen() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const services = useServices();
   const stores = useStores();
   const counts = useRecordCounts();
-  const lastBackupAt = useStoreState('settings', state => state.lastBackupAt);
+  const lastBackupLabel = useLastBackupLabel();
   const { progress, error, runTask } = useTransferTask();
   const [savedBackup, setSavedBackup] = useState(null);
 
@@ -34,13 +36,18 @@ export function BackupScreen() {
   }
 
   if (progress !== null) {
-    return <ProgressScreen message={t('transfer.backup.running')} progress={progress} isBlocking />;
+    return (
+      <ProgressScreen
+        illustration={<ArchiveIllustration badge="save" />}
+        heading={t('transfer.backup.running')}
+        progress={progress}
+        isBlocking
+      />
+    );
   }
   if (savedBackup) return <BackupSaved {...savedBackup} counts={counts} />;
 
-  const lastBackupText = lastBackupAt
-    ? t('transfer.backup.last', { date: formatBackupDate(lastBackupAt, i18n.language) })
-    : t('transfer.backup.never');
+  const errorMessage = error && translateTransferError(t, error, 'backupFailed');
   return (
     <TransferScreen
       title={t('transfer.backup.title')}
@@ -49,15 +56,14 @@ export function BackupScreen() {
       message={t('transfer.backup.message')}
       actions={
         <>
-          {error ? (
-            <Banner tone="danger" message={translateTransferError(t, error, 'backupFailed')} />
-          ) : (
-            <ActionNote text={lastBackupText} />
-          )}
+          {errorMessage && <Banner tone="danger" message={errorMessage} />}
           <Button label={t('transfer.backup.start')} icon={Archive} onPress={startBackup} />
         </>
       }
     >
+      <Section>
+        <ListRow icon={Clock} label={t('transfer.backup.last')} value={lastBackupLabel} />
+      </Section>
       <RecordCounts
         counts={counts}
         title={t('transfer.backup.contents')}

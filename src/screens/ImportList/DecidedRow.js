@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { PaintRow } from '../../components/PaintRow';
 import { Text } from '../../components/Text';
 import { getDefaultFinish } from '../../modules/catalog/paintType';
+import { joinDetails } from '../../utils/joinDetails';
 import { normalizeText } from '../../utils/text/normalizeText';
 import { describeRow } from './describeRow';
 import { RowQuantity } from './RowQuantity';
@@ -27,8 +28,7 @@ export const DecidedRow = memo(function DecidedRow({ entry, onDecide }) {
     return (
       <ListRow
         label={name}
-        description={details}
-        value={t('transfer.review.skipped')}
+        description={joinDetails(t('transfer.review.skipped'), details)}
         color="textMuted"
         onPress={showOptions}
       />

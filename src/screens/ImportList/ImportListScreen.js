@@ -4,6 +4,7 @@ import { ProgressScreen } from '../shared/transfer/ProgressScreen';
 import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
 import { ImportResult } from './ImportResult';
 import { ImportReview } from './ImportReview';
+import { ListIllustration } from './ListIllustration';
 import { ListSource } from './ListSource';
 import { useImportReview } from './useImportReview';
 import { useListLoading } from './useListLoading';
@@ -17,9 +18,9 @@ export function ImportListScreen() {
   useUnsavedChangesGuard(!review.result && (pastedText.trim() !== '' || review.hasDecisions));
 
   if (progress !== null) {
-    const message = t(progress > 0 ? 'transfer.import.matching' : 'transfer.import.reading');
+    const heading = t(progress > 0 ? 'transfer.import.matching' : 'transfer.import.reading');
     return (
-      <ProgressScreen title={t('transfer.import.title')} message={message} progress={progress} />
+      <ProgressScreen illustration={<ListIllustration />} heading={heading} progress={progress} />
     );
   }
   if (review.result)

@@ -2,7 +2,6 @@ import groupBy from 'lodash/groupBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { GroupedList } from '../../components/GroupedList';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
@@ -11,8 +10,8 @@ import { useIsTablet } from '../../components/theme/useIsTablet';
 import { useCatalog } from '../../modules/app/useCatalog';
 import { useStoreState } from '../../modules/app/useStores';
 import { planImport } from '../../modules/importExport/planImport';
-import { ActionNote } from '../shared/transfer/ActionNote';
 import { DecidedRow } from './DecidedRow';
+import { ReviewActions } from './ReviewActions';
 import { ReviewSummary } from './ReviewSummary';
 import { STATUS_ORDER, StatusFilter } from './StatusFilter';
 import { UndecidedRow } from './UndecidedRow';
@@ -42,8 +41,6 @@ export function ImportReview({ review }) {
     [entries, items, customPaints, brands, options],
   );
 
-  const undecidedCount = entries.filter(entry => entry.choice === null).length;
-  const paintCount = report.paints.length;
   const summary = (
     <ReviewSummary
       entries={entries}
@@ -53,20 +50,11 @@ export function ImportReview({ review }) {
     />
   );
   const actions = (
-    <>
-      {undecidedCount > 0 && (
-        <ActionNote text={t('transfer.review.undecided', { count: undecidedCount })} />
-      )}
-      <Button
-        label={
-          paintCount > 0
-            ? t('transfer.review.import', { count: paintCount })
-            : t('transfer.review.nothingToImport')
-        }
-        isDisabled={paintCount === 0}
-        onPress={review.saveImport}
-      />
-    </>
+    <ReviewActions
+      entries={entries}
+      paintCount={report.paints.length}
+      onImport={review.saveImport}
+    />
   );
 
   return (
@@ -116,5 +104,5 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 0, width: '40%', maxWidth: 420 },
   panelContent: { gap: SPACING.md, paddingLeft: SPACING.lg, paddingVertical: SPACING.xs },
   list: { flex: 1 },
-  listHeader: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  listHeader: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -17,9 +17,15 @@ export function ListSource({ text, error, onChangeText, onChooseFile, onSubmitTe
       illustration={<ListIllustration />}
       heading={t('transfer.import.heading')}
       message={t('transfer.import.message')}
-      actions={hasText && <Button label={t('transfer.import.checkList')} onPress={onSubmitText} />}
+      actions={
+        (errorMessage || hasText) && (
+          <>
+            {errorMessage && <Banner tone="danger" message={errorMessage} />}
+            {hasText && <Button label={t('transfer.import.checkList')} onPress={onSubmitText} />}
+          </>
+        )
+      }
     >
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
       <Button
         label={t('transfer.import.chooseFile')}
         icon={FolderOpen}

@@ -3,16 +3,24 @@ import { ColorStrip } from '../../components/ColorStrip';
 import { getColorSortKey } from '../../utils/color/getColorSortKey';
 
 const MAX_BAND_COUNT = 24;
+const MAX_SORTED_COUNT = 240;
 
-function selectEvenly(items) {
-  const step = Math.max(1, items.length / MAX_BAND_COUNT);
-  const count = Math.min(items.length, MAX_BAND_COUNT);
-  return Array.from({ length: count }, (_, index) => items[Math.floor(index * step)]);
+function selectEvenly(items, maxCount) {
+  const count = Math.min(items.length, maxCount);
+  return Array.from(
+    { length: count },
+    (_, index) => items[Math.floor((index * items.length) / count)],
+  );
 }
 
-/** An even sample of `paints` in color chart order. Other props go to the ColorStrip. */
+/** A color chart of an even sample of `paints`. Other props go to the ColorStrip. */
 export function PaintSpectrum({ paints, ...props }) {
-  const sample = selectEvenly(paints.filter(paint => paint.lab));
+  const sample = selectEvenly(
+    paints.filter(paint => paint.lab),
+    MAX_SORTED_COUNT,
+  );
   if (sample.length === 0) return null;
-  return <ColorStrip paints={sortBy(sample, paint => getColorSortKey(paint.lab))} {...props} />;
+  const sortedSample = sortBy(sample, paint => getColorSortKey(paint.lab));
+  const bands = selectEvenly(sortedSample, MAX_BAND_COUNT).map(({ hex }) => ({ hex }));
+  return <ColorStrip paints={bands} {...props} />;
 }

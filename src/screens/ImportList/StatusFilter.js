@@ -16,10 +16,13 @@ const BULK_LABEL_KEYS = {
 export function StatusFilter({ entriesByStatus, status, onChangeStatus, onDecide }) {
   const { t } = useTranslation();
   const decisions = listBulkDecisions(entriesByStatus[status]);
+  const statuses = STATUS_ORDER.filter(key => key in entriesByStatus);
+  if (statuses[0] === 'matched') return null;
+
   return (
     <View style={styles.filter}>
       <View role="radiogroup" style={styles.chips}>
-        {STATUS_ORDER.filter(key => key in entriesByStatus).map(key => (
+        {statuses.map(key => (
           <Chip
             key={key}
             role="radio"

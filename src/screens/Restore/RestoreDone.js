@@ -4,9 +4,9 @@ import { Button } from '../../components/Button';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { countRecords } from '../../modules/backup/countRecords';
 import { ArchiveIllustration } from '../shared/transfer/ArchiveIllustration';
-import { formatBackupDate } from '../shared/transfer/formatBackupDate';
 import { RecordCounts } from '../shared/transfer/RecordCounts';
 import { TransferScreen } from '../shared/transfer/TransferScreen';
+import { formatBackupDate } from './formatBackupDate';
 
 export function RestoreDone({ backup }) {
   const { t, i18n } = useTranslation();

@@ -9,9 +9,9 @@ import {
   hasUserRecords,
 } from '../../modules/backup/countRecords';
 import { ArchiveIllustration } from '../shared/transfer/ArchiveIllustration';
-import { formatBackupDate } from '../shared/transfer/formatBackupDate';
 import { TransferScreen } from '../shared/transfer/TransferScreen';
 import { useRecordCounts } from '../shared/transfer/useRecordCounts';
+import { formatBackupDate } from './formatBackupDate';
 import { RecordComparison } from './RecordComparison';
 
 /** Shows what a validated backup holds beside what it will replace. */

@@ -17,8 +17,15 @@ export function RestoreScreen() {
   useAnnouncement(errorMessage);
 
   if (progress !== null) {
-    const message = t(backup ? 'transfer.restore.running' : 'transfer.restore.checking');
-    return <ProgressScreen message={message} progress={progress} isBlocking />;
+    const heading = t(backup ? 'transfer.restore.running' : 'transfer.restore.checking');
+    return (
+      <ProgressScreen
+        illustration={<ArchiveIllustration badge="restore" />}
+        heading={heading}
+        progress={progress}
+        isBlocking
+      />
+    );
   }
   if (restoredBackup) return <RestoreDone backup={restoredBackup} />;
   if (backup) return <RestorePreview backup={backup} onRestore={applyBackup} />;
