@@ -1,4 +1,5 @@
-import { openPaint } from '../../../test/browser/support/paintSteps';
+import { matchHex, openPaint } from '../../../test/browser/support/paintSteps';
+import { openPhoto } from '../../../test/browser/support/pickerSteps';
 import {
   addGalleryPhoto,
   chooseProjectAction,
@@ -43,6 +44,22 @@ async function openConversion(app) {
 async function openAddToProject(app) {
   await openPaint(app, 'Mephiston Red');
   await app.tap(app.t('results.detail.addToProject'));
+}
+
+async function openFoundPaletteForm(app) {
+  await openPhoto(app, 'knight-warm-lamp.jpg');
+  await app.tap(app.t('picker.palette.find'));
+  await app.page.getByText(app.t('picker.palette.hint')).waitFor();
+  await app.waitUntilIdle();
+  await app.tap(new RegExp(`^${app.t('picker.palette.addToProject_other', { count: '\\d' })}`));
+}
+
+async function saveToNewProject(app) {
+  await app.page
+    .getByRole('textbox', { name: app.t('projects.addToProject.projectName') })
+    .fill('Knight');
+  await app.tap(app.t('projects.addToProject.create'));
+  await app.tap(app.t('projects.addToProject.open'));
 }
 
 export const scenes = [
@@ -90,6 +107,24 @@ export const scenes = [
     name: 'palette-long-names',
     options: LONG_NAMES,
     run: app => openProject(app, 'The Most Honourable'),
+  },
+  {
+    name: 'palette-from-photo',
+    async run(app) {
+      await openFoundPaletteForm(app);
+      await saveToNewProject(app);
+    },
+  },
+  {
+    name: 'palette-mixture',
+    options: DEMO,
+    async run(app) {
+      await matchHex(app, '#3E7C8A');
+      await app.tap(app.t('results.tabs.mix'));
+      await app.tap(app.getControl(app.t('results.mix.save')).first());
+      await app.tap(app.t('projects.newProject'));
+      await saveToNewProject(app);
+    },
   },
   { name: 'palette-empty', run: openNewProject },
   { name: 'entry-menu', options: DEMO, run: openEntryMenu },
@@ -167,6 +202,7 @@ export const scenes = [
       'projects.addToProject.create',
     ),
   },
+  { name: 'add-found-palette', run: openFoundPaletteForm },
   { name: 'add-to-first-project', run: openAddToProject },
   { name: 'categories', options: DEMO, run: openCategories },
   {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PaintTags } from '../../components/PaintTags';
 import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import { createUseStyles } from '../../components/theme/createUseStyles';
@@ -7,30 +8,16 @@ import { SPACING } from '../../components/theme/scales';
 import { useIsNarrow } from '../../components/theme/useIsNarrow';
 import { Touchable } from '../../components/Touchable';
 import { useCatalog } from '../../modules/app/useCatalog';
-import { useStoreState } from '../../modules/app/useStores';
-import { resolvePaintReference } from '../../modules/catalog/paintReference';
-import { getOwnedQuantity } from '../../modules/inventory/inventorySelectors';
 import { resolveEntryColor } from '../../modules/projects/swapEntryPaint';
 import { formatDeltaE } from '../../utils/color/formatDeltaE';
 import { joinDetails } from '../../utils/joinDetails';
 import { OwnedBadge } from '../shared/OwnedBadge';
 import { createMoveActions } from '../shared/projects/createMoveActions';
 import { DragHandle } from '../shared/projects/SortableList';
+import { MixtureBadge, MixtureParts } from './MixtureDetails';
 import { useEntryActions } from './useEntryActions';
 
 const MAX_DETAIL_COUNT = 2;
-
-function MixtureBadge({ components }) {
-  const { t } = useTranslation();
-  const isOwned = useStoreState('inventory', state =>
-    components.every(({ paintId }) => getOwnedQuantity(state, paintId) > 0),
-  );
-  return (
-    <Text variant="captionStrong" color={isOwned ? 'success' : 'warning'}>
-      {t(isOwned ? 'projects.palette.owned' : 'common.toBuy')}
-    </Text>
-  );
-}
 
 export function EntryRow({ entry, index, entryCount, onMove }) {
   const { t } = useTranslation();
@@ -39,17 +26,11 @@ export function EntryRow({ entry, index, entryCount, onMove }) {
   const isNarrow = useIsNarrow();
   const showEntryActions = useEntryActions(entry);
   const color = resolveEntryColor(catalog, entry);
-  const name = entry.mixture
-    ? entry.mixture.components
-        .map(
-          component => `${component.partCount} ${resolvePaintReference(catalog, component).name}`,
-        )
-        .join(' + ')
-    : color.name;
+  const name = entry.mixture ? t('projects.palette.mixture') : color.name;
   const details = [
     entry.label,
     entry.deltaE !== null && t('projects.palette.deltaE', { value: formatDeltaE(entry.deltaE) }),
-    entry.mixture ? t('projects.palette.mixture') : color.brandName,
+    color.brandName,
     color.line,
   ].filter(Boolean);
 
@@ -74,9 +55,16 @@ export function EntryRow({ entry, index, entryCount, onMove }) {
         <Swatch paint={color} sampleHex={entry.sample?.hex} size={38} width={44} />
         <View style={styles.labels}>
           <Text variant="bodyStrong">{name}</Text>
-          <Text variant="caption" color="textMuted">
-            {joinDetails(...details.slice(0, MAX_DETAIL_COUNT))}
-          </Text>
+          {details.length > 0 && (
+            <Text variant="caption" color="textMuted">
+              {joinDetails(...details.slice(0, MAX_DETAIL_COUNT))}
+            </Text>
+          )}
+          {entry.mixture ? (
+            <MixtureParts components={entry.mixture.components} />
+          ) : (
+            <PaintTags paint={color} />
+          )}
           {isNarrow && badge}
         </View>
         {!isNarrow && badge}

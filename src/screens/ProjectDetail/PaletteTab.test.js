@@ -115,7 +115,7 @@ test('Undo restores a removed entry at its index', async () => {
   expect(await readEntries()).toEqual(entriesBefore);
 });
 
-test('a mixture is named by its parts', async () => {
+test('a mixture lists the parts of each paint', async () => {
   const components = [
     { paint: MACRAGGE_BLUE, partCount: 2 },
     { paint: WHITE_SCAR, partCount: 1 },
@@ -124,5 +124,6 @@ test('a mixture is named by its parts', async () => {
 
   await renderProject(await createProjectContext({ drafts }));
 
-  expect(screen.getByText('2 Macragge Blue + 1 White Scar')).toBeOnTheScreen();
+  expect(screen.getByText('2 parts Macragge Blue')).toBeOnTheScreen();
+  expect(screen.getByText('1 part White Scar')).toBeOnTheScreen();
 });

@@ -52,6 +52,17 @@ test('Cancel with unsaved changes asks first and can keep them', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Knight');
 });
 
+test('Back with unsaved changes leaves after Discard and stores nothing', async () => {
+  const { user, services } = await renderNewProjectForm();
+  await user.paste(screen.getByLabelText('Name'), 'Knight');
+
+  await pressButton(user, 'Back');
+  await pressButton(user, 'Discard');
+
+  expect(await screen.findByRole('heading', { name: 'No active projects' })).toBeOnTheScreen();
+  expect((await readStoredState(services, 'projects')).projects).toEqual([]);
+});
+
 test('Cancel without changes leaves without a question', async () => {
   const { user } = await renderNewProjectForm();
 
