@@ -1,6 +1,7 @@
 import { computeLabDistance } from '../../utils/color/computeLabDistance';
 import { computeMedian } from '../../utils/computePercentile';
-import { getAdjacentCells, getCellAt, isSmoothStep } from './sampleGrid';
+import { floodFill } from './floodFill';
+import { getAdjacentCells, getCellAt } from './sampleGrid';
 
 // In CIE76.
 const MAXIMUM_BACKDROP_DISTANCE = 6;
@@ -13,22 +14,6 @@ function isSimilar(firstLab, secondLab) {
 function computeMedianLab(cells) {
   const [L, a, b] = ['L', 'a', 'b'].map(axis => computeMedian(cells.map(cell => cell.lab[axis])));
   return { L, a, b };
-}
-
-/** Returns one flag per cell index: 1 where smooth steps lead to the cell from a seed. */
-function floodFill(grid, seedCells) {
-  const filledFlags = new Uint8Array(grid.cells.length);
-  for (const cell of seedCells) filledFlags[cell.index] = 1;
-  const pendingCells = [...seedCells];
-  while (pendingCells.length > 0) {
-    const cell = pendingCells.pop();
-    getAdjacentCells(grid, cell).forEach(adjacentCell => {
-      if (filledFlags[adjacentCell.index] || !isSmoothStep(cell, adjacentCell)) return;
-      filledFlags[adjacentCell.index] = 1;
-      pendingCells.push(adjacentCell);
-    });
-  }
-  return filledFlags;
 }
 
 /**

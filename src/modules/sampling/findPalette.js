@@ -46,9 +46,9 @@ async function selectSubjectCells(image, grid, isBackdrop, onProgress) {
 /** Keeps the colors that stand out most by area and vividness, ordered by area. */
 function selectMainColors(colors, totalCellCount) {
   const candidates = colors
-    .map(({ pinCell, cellCount }) => ({
+    .map(({ pinCell, cells }) => ({
       pinCell,
-      areaShare: cellCount / totalCellCount,
+      areaShare: cells.length / totalCellCount,
       chroma: convertRgbToOklch(pinCell.rgb).chroma,
     }))
     .filter(({ areaShare, chroma }) => areaShare >= MINIMUM_AREA_SHARE || chroma >= ACCENT_CHROMA);
@@ -94,6 +94,6 @@ export async function findPalette(image, { region, lightingReference, onProgress
     cells => ({ cells, pinCell: selectPinCell(grid, cells) }),
     { batchSize: 1, onProgress: trackStage(stageCount - 1) },
   );
-  const colors = selectMainColors(mergeShadedClusters(grid, clusters), subjectCells.length);
+  const colors = selectMainColors(await mergeShadedClusters(grid, clusters), subjectCells.length);
   return colors.map(({ pinCell: { x, y, rgb } }) => ({ x, y, rgb }));
 }

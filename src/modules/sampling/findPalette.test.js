@@ -27,6 +27,15 @@ test.each(['#F0F0F0', '#181818', '#C8A060'])(
   },
 );
 
+test('a light and a dark paint of one hue each get a pin', async () => {
+  const spheres = [
+    { ...BLUE, hex: '#6A1010' },
+    { ...RED, hex: '#F01818' },
+  ];
+
+  expect(await findPinnedSpheres({ spheres })).toEqual(spheres);
+});
+
 test('a small vivid accent is kept', async () => {
   expect(await findPinnedSpheres({ spheres: [BLUE, RED, ACCENT] })).toEqual([BLUE, RED, ACCENT]);
 });

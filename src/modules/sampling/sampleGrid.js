@@ -1,5 +1,4 @@
 import range from 'lodash/range';
-import { computeLabDistance } from '../../utils/color/computeLabDistance';
 import { convertRgbToLab } from '../../utils/color/convertRgbToLab';
 import { mapInBatches } from '../../utils/mapInBatches';
 import { applyLightingReference } from './correctLighting';
@@ -9,8 +8,6 @@ const MAXIMUM_CELL_COUNT = 12000;
 export const CELL_BATCH_SIZE = 1000;
 // The picker's default, so that a pin shows the same color when it is sampled again.
 const CELL_SAMPLE_SIZE = 5;
-// In CIE76. A gradient or a soft shadow changes by less than this from one cell to the next.
-const MAXIMUM_SMOOTH_STEP = 3;
 
 function computeGridSize({ width, height }) {
   const spacing = Math.max(1, Math.sqrt((width * height) / MAXIMUM_CELL_COUNT));
@@ -61,8 +58,4 @@ export function getCellAt({ region, columnCount, rowCount, cells }, { x, y }) {
   const column = Math.floor(((x + 0.5 - region.x) * columnCount) / region.width);
   const row = Math.floor(((y + 0.5 - region.y) * rowCount) / region.height);
   return cells[row * columnCount + column];
-}
-
-export function isSmoothStep(cell, adjacentCell) {
-  return computeLabDistance(cell.lab, adjacentCell.lab) <= MAXIMUM_SMOOTH_STEP;
 }
