@@ -14,6 +14,14 @@ test('findControlProblems reports a small control with no role and no name', asy
   ]);
 });
 
+test('findControlProblems inspects the controls of the app', async ({ app, page }) => {
+  await app.open();
+
+  await app.getControl('Settings').evaluate(tab => (tab.style.maxWidth = '40px'));
+
+  expect(await findControlProblems(page)).toEqual([expect.stringMatching(/^Settings is 40×/)]);
+});
+
 for (const scene of loadScenes()) {
   test(`every control of ${scene.id} has a role, a name and a 44 target`, async ({ app, page }) => {
     await openScene(app, scene);
