@@ -93,5 +93,7 @@ test('a recipe of owned paints reaches a palette', async ({ app, page }) => {
   await app.tap('Save to project…');
   await addToNewProjectAndOpen(app);
 
-  await expect(page.getByRole('button', { name: /\d .+ \+ \d .+ owned/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /\d parts .+ 1 part Macragge Blue owned/ }),
+  ).toBeVisible();
 });
