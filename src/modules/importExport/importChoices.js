@@ -26,9 +26,9 @@ export function createReviewEntries(results) {
   return results.map(createReviewEntry);
 }
 
-/** Returns `[[entryId, choice]]` for the undecided entries that leave only one sensible choice. */
+/** Returns `[[entryId, choice]]` for undecided entries: the first candidate, or a custom paint. */
 export function listBulkDecisions(entries) {
   return entries
-    .filter(({ choice, paints }) => choice === null && paints.length <= 1)
+    .filter(({ choice }) => choice === null)
     .map(({ id, paints: [paint] }) => [id, paint ? createPaintChoice(paint) : CUSTOM_CHOICE]);
 }

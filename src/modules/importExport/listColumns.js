@@ -13,7 +13,7 @@ const HEADINGS_BY_FIELD = {
     'sku, code, product code, paint code, item code, ref, reference, part number, item number, ' +
     'paint number, number, no, codigo, cod, referencia, numero',
   quantity:
-    'count, quantity, qty, amount, number owned, owned, stock, in stock, pots, bottles, ' +
+    'count, quantity, qty, amount, owned, stock, pots, bottles, ' +
     'cantidad, cant, unidades, uds, botes, existencias, anzahl, menge, quantite',
   note: 'note, notes, comment, comments, remarks, nota, notas, comentarios, observaciones',
   hex: 'hex, hex code, hex color, color hex, color, colors, rgb',
@@ -26,6 +26,10 @@ const HEADING_ENTRIES = Object.entries(HEADINGS_BY_FIELD).map(([field, headings]
   headings.split(', '),
 ]);
 
+// Words that join quantity headings into a longer one: "Number of pots", "Qty on hand".
+const QUANTITY_FILLER = /\b(number|no|numero|n|total|of|de|on hand|in|en)\b/g;
+const QUANTITY_HEADINGS = HEADINGS_BY_FIELD.quantity.split(', ');
+
 // "Qty (pots)" is read as "Qty".
 const PARENTHESIZED_TEXT = /\(.*\)/;
 const CAMEL_CASE_BOUNDARY = /([a-z])([A-Z][a-z])/g;
@@ -34,7 +38,11 @@ const MAX_HEADING_LENGTH = 40;
 function normalizeHeading(cell) {
   const text = cell.trim().slice(0, MAX_HEADING_LENGTH);
   const words = text.replace(PARENTHESIZED_TEXT, '').replace(CAMEL_CASE_BOUNDARY, '$1 $2');
-  return tokenizeText(words).join(' ');
+  const heading = tokenizeText(words).join(' ');
+  const mainWords = tokenizeText(heading.replace(QUANTITY_FILLER, ''));
+  const isQuantity =
+    mainWords.length > 0 && mainWords.every(word => QUANTITY_HEADINGS.includes(word));
+  return isQuantity ? mainWords[0] : heading;
 }
 
 /** Returns `{field: columnIndex}` if `cells` is a header row, and null otherwise. */

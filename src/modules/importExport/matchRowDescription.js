@@ -98,7 +98,7 @@ export function matchRowDescription(index, lookup, row) {
   // One common word, such as "Red" in "My Own Red", is too little to suggest a paint.
   const candidates = sortByScore(
     mentions.filter(({ unexplainedWordCount }) => 2 * unexplainedWordCount < words.length),
-    ({ unexplainedWordCount }) => -unexplainedWordCount,
+    ({ nameWordCount, unexplainedWordCount }) => nameWordCount - unexplainedWordCount,
   );
   return { matches, candidates };
 }

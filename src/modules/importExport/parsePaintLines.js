@@ -4,7 +4,8 @@ import { createPaintRow } from './paintRow';
 const MAX_LINE_LENGTH = 300;
 
 const LIST_MARKER = /^(?:[-*+•·◦▪–—]\s*)?(?:\[[ xX]?\]\s*|[☐☑✓✔]\s*|\d{1,3}[.)]\s+)?/;
-const CELL_SEPARATOR = /[\t;|"]|,(?!\d{2})/g;
+// A comma between digits is a decimal mark, as in the SKU 70,950.
+const CELL_SEPARATOR = /[\t;|"]|,(?!\d)|(\D),/g;
 const LETTER_OR_DIGIT = /[a-z0-9\u00c0-\u1fff\u3040-\ud7ff]/i;
 
 // "2x Nuln Oil", "Nuln Oil x2", "Nuln Oil (2)" and a last cell that holds a small number.
@@ -20,11 +21,11 @@ const QUANTITY_PATTERNS = [
 
 function parseLine(line) {
   const text = line.trim().slice(0, MAX_LINE_LENGTH).replace(LIST_MARKER, '');
-  const match = QUANTITY_PATTERNS.map(pattern => pattern.exec(text)).find(Boolean);
-  const description = match ? text.replace(match[0], ' ') : text;
+  const pattern = QUANTITY_PATTERNS.find(candidate => candidate.test(text));
+  const description = pattern ? text.replace(pattern, '') : text;
   return createPaintRow({
-    name: description.replace(CELL_SEPARATOR, ' '),
-    quantity: match?.[1],
+    name: description.replace(CELL_SEPARATOR, '$1 '),
+    quantity: pattern?.exec(text)[1],
   });
 }
 

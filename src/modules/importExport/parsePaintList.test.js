@@ -41,6 +41,8 @@ describe('a table', () => {
     ['empty rows', CLEAN_TEXT.replace(/\n/g, '\n,,,\n\n')],
     ['title rows', `sep=,\nPaints\n\n${CLEAN_TEXT}`],
     ['upper-case headings', CLEAN_TEXT.replace(/.*/, header => header.toUpperCase())],
+    ['a longer count heading', CLEAN_TEXT.replace('Count', 'Number of pots owned')],
+    ['each row saved as one quoted cell', CLEAN_TEXT.replace(/.+/g, '"$&"')],
     ['a repeated header', `${CLEAN_TEXT}Brand,Name,Count,Note\n`],
     ['a totals row', `${CLEAN_TEXT},Total,2,\n`],
     ['names under "Colour"', CLEAN_TEXT.replace('Name', 'Colour')],
@@ -102,6 +104,12 @@ describe('a list with no header', () => {
     ['Khorne Red', 1],
   ])('reads "%s" as %i pots', (line, quantity) => {
     expect(parsePaintText(line)).toMatchObject([{ name: 'Khorne Red', quantity }]);
+  });
+
+  test('reads the last cell of a comma-separated line as the count', () => {
+    expect(parsePaintText('Citadel,21-04,Khorne Red,2')).toMatchObject([
+      { name: 'Citadel 21-04 Khorne Red', quantity: 2 },
+    ]);
   });
 
   test.each(['Tamiya X-2', 'Vallejo 70,95', 'Humbrol 33'])('takes no count from "%s"', name => {

@@ -15,12 +15,17 @@ function hasContent(cells) {
   return cells.some(cell => cell.trim() !== '');
 }
 
+/** A spreadsheet that expects another delimiter saves each row as one quoted cell. */
+function unwrapRecord(cells, delimiter) {
+  return cells.length === 1 ? (Papa.parse(cells[0], { delimiter }).data[0] ?? []) : cells;
+}
+
 /** Returns the line that names the most columns under any delimiter, or undefined. */
 function findHeader(text) {
   const lines = text.split('\n', HEADER_SEARCH_LINE_COUNT);
   const headers = lines.flatMap((line, lineIndex) =>
     DELIMITERS.flatMap(delimiter => {
-      const cells = Papa.parse(line, { delimiter }).data[0] ?? [];
+      const cells = unwrapRecord(Papa.parse(line, { delimiter }).data[0] ?? [], delimiter);
       const columns = findColumns(cells);
       const fieldCount = Object.keys(columns ?? {}).length;
       // One known heading among several cells is more likely a data row.
@@ -68,7 +73,8 @@ export function parsePaintTable(text) {
   }
   assertRowCount(records.filter(hasContent).length);
 
-  return records.flatMap((cells, index) => {
+  return records.flatMap((record, index) => {
+    const cells = header.cells.length > 1 ? unwrapRecord(record, header.delimiter) : record;
     // An unquoted delimiter shifts every later cell, which would misread the count.
     if (hasContent(cells.slice(header.cells.length))) {
       throw createRowError('listRowTooWide', firstRowNumber + index, cells);

@@ -100,6 +100,18 @@ test('a chosen candidate is imported', async () => {
   expect(await readStoredItems(app)).toEqual([['70.950', 3]]);
 });
 
+test('the first suggestion can be taken for all ambiguous rows at once', async () => {
+  const app = await reviewFile('Brand,Line,Name\nCitadel,Layer,Khorne Red\nCitadel,Base,Nuln Oil');
+
+  await app.press('Take the first suggestion for 2 rows');
+  await saveImport(app);
+
+  expect(await readStoredItems(app)).toEqual([
+    ['21-04', 1],
+    ['24-14', 1],
+  ]);
+});
+
 test('a paint found by search is imported for an unmatched row', async () => {
   const app = await reviewText('mephist');
 
