@@ -20,7 +20,7 @@ export function Stepper({ label, value, min = 0, max = 99, onChange }) {
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="bodyStrong" aria-live="polite" style={styles.value}>
+      <Text variant="bodyStrong" isNumeric aria-live="polite" style={styles.value}>
         {value}
       </Text>
       <IconButton

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Library from 'lucide-react-native/icons/library';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -43,7 +43,7 @@ export function CountTiles({ style }) {
   return (
     <View style={[styles.tiles, style]}>
       <CountTile
-        icon={Library}
+        icon={LibraryBig}
         count={ownedCount}
         label={t('projects.dashboard.onShelf')}
         onPress={() => navigation.navigate('Inventory')}

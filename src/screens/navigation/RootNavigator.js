@@ -6,24 +6,10 @@ import { OverlayProvider } from '../../components/overlays/OverlayProvider';
 import { FONTS } from '../../components/theme/scales';
 import { useTheme } from '../../components/theme/ThemeProvider';
 import { ThemedStatusBar } from '../../components/ThemedStatusBar';
-import { inventoryRoutes } from './inventoryRoutes';
-import { paintRoutes } from './paintRoutes';
-import { projectRoutes } from './projectRoutes';
-import { settingsRoutes } from './settingsRoutes';
+import { STACK_SCREENS } from './stackScreens';
 import { StorageNotice } from './StorageNotice';
-import { TabNavigator } from './TabNavigator';
-import { transferRoutes } from './transferRoutes';
 
 const Stack = createStackNavigator();
-
-const ROUTES = [
-  { name: 'Tabs', component: TabNavigator },
-  ...paintRoutes,
-  ...inventoryRoutes,
-  ...projectRoutes,
-  ...settingsRoutes,
-  ...transferRoutes,
-];
 
 function createNavigationTheme({ isDark, colors }) {
   return {
@@ -55,8 +41,8 @@ export function RootNavigator() {
               ...(isMotionReduced && { animation: 'none' }),
             }}
           >
-            {ROUTES.map(route => (
-              <Stack.Screen key={route.name} {...route} />
+            {Object.entries(STACK_SCREENS).map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
             ))}
           </Stack.Navigator>
         </OverlayProvider>

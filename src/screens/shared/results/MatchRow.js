@@ -32,7 +32,10 @@ export function MatchRow({ paint, deltaE, color, action, onPress }) {
   );
   const score = (
     <Text variant="caption" color="textMuted">
-      {t('results.deltaE')} <Text variant="bodyStrong">{formatDeltaE(deltaE)}</Text>
+      {t('results.deltaE')}{' '}
+      <Text variant="bodyStrong" isNumeric>
+        {formatDeltaE(deltaE)}
+      </Text>
     </Text>
   );
   const assessment = (

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Library from 'lucide-react-native/icons/library';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +53,7 @@ export function useResultActions(photo) {
       actions: [
         {
           label: t('results.actions.addToInventory'),
-          icon: Library,
+          icon: LibraryBig,
           onPress: () => addToInventory(paint),
         },
         projectsEnabled && {

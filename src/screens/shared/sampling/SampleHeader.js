@@ -29,10 +29,10 @@ export function SampleHeader({ color, uncorrectedHex }) {
         <Text role="heading" variant="title">
           {hex}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" isNumeric>
           {rgbText}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" isNumeric>
           {labText}
         </Text>
         {Boolean(uncorrectedHex) && (

@@ -1,7 +1,7 @@
 import Barcode from 'lucide-react-native/icons/barcode';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Images from 'lucide-react-native/icons/images';
-import Library from 'lucide-react-native/icons/library';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Pipette from 'lucide-react-native/icons/pipette';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
@@ -12,7 +12,7 @@ import { Section } from '../../../components/Section';
 import { selectListedKinds } from '../../../modules/backup/countRecords';
 
 const ICON_BY_KIND = {
-  inventoryItems: Library,
+  inventoryItems: LibraryBig,
   shoppingItems: ShoppingBasket,
   projects: SwatchBook,
   photos: Images,
