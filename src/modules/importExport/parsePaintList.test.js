@@ -97,6 +97,7 @@ describe('a list with no header', () => {
   test.each([
     ['- 2x Khorne Red', 2],
     ['3. Khorne Red x3', 3],
+    ['Khorne Red - 2 pots', 2],
     ['• Khorne Red ×0', 0],
     ['[x] Khorne Red (4)', 4],
     ['Khorne Red\t5', 5],

@@ -51,7 +51,18 @@ function matchRow(catalog, row) {
   return { matches, candidates: [...fieldResult.candidates, ...candidates] };
 }
 
-function resolvePaintRow(catalog, row) {
+/** Moves a parenthesized quantity back into the name, if that gives the name of a paint. */
+function restoreNumberedName(catalog, row) {
+  const suffix = `(${row.quantity})`;
+  const numberedRow = { ...row, name: `${row.name} ${suffix}`, quantity: 1 };
+  const { matches } = matchRow(catalog, numberedRow);
+  return matches.some(paint => paint.name.endsWith(suffix)) ? numberedRow : row;
+}
+
+function resolvePaintRow(catalog, parsedRow) {
+  const row = parsedRow.hasParenthesizedQuantity
+    ? restoreNumberedName(catalog, parsedRow)
+    : parsedRow;
   const { matches, candidates } = matchRow(catalog, row);
   if (matches.length === 1) return { row, status: 'matched', paints: matches };
 

@@ -7,7 +7,7 @@ import {
 import { MEPHISTON_RED } from '../../../test/fixtures/paints';
 import { createCatalog } from '../catalog/createCatalog';
 import { createPaintRow } from './paintRow';
-import { parsePaintList } from './parsePaintList';
+import { parsePaintList, parsePaintText } from './parsePaintList';
 import { resolvePaintRows, resolvePaintRowsInBatches } from './resolvePaintRows';
 
 // [brand, line, SKU, name]; each paint's id is its SKU, or its name if it has none.
@@ -21,6 +21,8 @@ const RECORDS = [
   ['Dirty Down', 'Effects', '', 'Rust Effect'],
   ['Dirty Down', 'Spray', 'AS7', 'Rust'],
   ['Mr Hobby', 'Aqueous', 'H1', 'Gloss White'],
+  ['Mr Hobby', 'Aqueous', 'H52', 'Olive Drab (1)'],
+  ['Mr Hobby', 'Aqueous', 'H78', 'Olive Drab (2)'],
   ['Pro Acryl', 'Signature', 'S27', 'Flameon Orange Brown'],
   ['Vallejo', 'Model Color', '70.950', 'Black'],
   ['Vallejo', 'Model Color', '70.862', 'Black Grey'],
@@ -120,4 +122,13 @@ test('resolving in batches reports progress and gives the same results', async (
 
   expect(results).toEqual(resolvePaintRows(catalog, rows));
   expect(onProgress.mock.calls.flat()).toEqual([0.5, 0.7, 0.9, 1]);
+});
+
+test.each([
+  ['part of the name', 'Mr Hobby Olive Drab (2)', 'H78', 1],
+  ['a quantity', 'Mr Hobby Gloss White (2)', 'H1', 2],
+])('a parenthesized digit can be %s', (_, text, expectedSku, expectedQuantity) => {
+  expect(resolvePaintRows(catalog, parsePaintText(text))).toMatchObject([
+    { status: 'matched', row: { quantity: expectedQuantity }, paints: [{ sku: expectedSku }] },
+  ]);
 });
