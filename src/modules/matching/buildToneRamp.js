@@ -3,13 +3,14 @@ import { computeHueDistance } from '../../utils/color/chromaAndHue';
 import { convertRgbToLab } from '../../utils/color/convertRgbToLab';
 import { convertRgbToOklch } from '../../utils/color/oklch';
 import { getPaintType } from '../catalog/paintType';
+import { isSpecialtyPaint } from './isSpecialtyPaint';
 import { createToneRgb, createToneTargets } from './toneTargets';
 
 const CANDIDATE_COUNT = 40;
-const STEP_TOLERANCE = { maximumDeltaE: 12, maximumHueDistance: 22, discontinuedPenalty: 2 };
+const STEP_TOLERANCE = { maximumDeltaE: 12, maximumHueDistance: 22, availabilityPenalty: 4 };
 // A wash is translucent and its swatch is only a guide, so its tolerance is wider.
-const WASH_TOLERANCE = { maximumDeltaE: 25, maximumHueDistance: 40, discontinuedPenalty: 8 };
-const HUE_PENALTY_PER_DEGREE = 0.15;
+const WASH_TOLERANCE = { maximumDeltaE: 25, maximumHueDistance: 40, availabilityPenalty: 8 };
+const HUE_PENALTY_PER_DEGREE = 0.3;
 // Below this OKLCH chroma a hue angle is barely visible, and it counts in proportion.
 const FULL_HUE_CHROMA = 0.05;
 // In L*: two steps any closer look like the same paint on a model.
@@ -35,7 +36,8 @@ function findFairPaint(rankPaints, targetRgb, tolerance, isEligible) {
   const computeCost = ({ paint, deltaE, hueDistance }) =>
     deltaE +
     HUE_PENALTY_PER_DEGREE * hueDistance +
-    (paint.discontinued ? tolerance.discontinuedPenalty : 0);
+    (paint.discontinued ? tolerance.availabilityPenalty : 0) +
+    (isSpecialtyPaint(paint) ? tolerance.availabilityPenalty : 0);
   return minBy(candidates, computeCost)?.paint ?? null;
 }
 

@@ -83,6 +83,25 @@ test('a current paint is preferred to an equally near discontinued one', () => {
   expect(getStepPaints(ramp)).toEqual([paints[1]]);
 });
 
+test('a paint of a core line is preferred to a slightly nearer airbrush paint', () => {
+  const paints = [
+    createTestPaint('#3366AA', { brandId: 'vallejo', line: 'Model Air' }),
+    createTestPaint('#3669AD', { brandId: 'vallejo', line: 'Model Color' }),
+  ];
+
+  const ramp = buildToneRamp(createPaintMatcher(paints), createColorFromHex('#3366AA'));
+
+  expect(getStepPaints(ramp)).toEqual([paints[1]]);
+});
+
+test('the highlight targets of a red keep its chroma', () => {
+  const { targetRgb } = buildToneRamp(matcher, MEPHISTON_RED).steps.at(-1);
+
+  expect(convertRgbToOklch(targetRgb).chroma).toBeCloseTo(
+    convertRgbToOklch(MEPHISTON_RED.rgb).chroma,
+  );
+});
+
 test.each([undefined, 'all'])('a metallic gets metallics under the paintType %s', paintType => {
   const paints = getStepPaints(buildToneRamp(matcher, LEADBELCHER, { paintType }));
 

@@ -10,10 +10,10 @@ const VIVID_CHROMA = 0.08;
 const PREFERRED_STEP = 0.1;
 const MINIMUM_STEP = 0.05;
 
-/** A shade keeps the source's saturation, and a highlight loses chroma as if white were added. */
+/** A shade keeps the source's saturation. A highlight keeps its chroma, or a red's would be pink. */
 function computeChromaAt(source, lightness) {
-  if (lightness < source.lightness) return (source.chroma * lightness) / source.lightness;
-  return source.chroma * (1 - (lightness - source.lightness));
+  if (lightness >= source.lightness) return source.chroma;
+  return (source.chroma * lightness) / source.lightness;
 }
 
 /** Returns the color of `rgb`'s OKLCH hue at another `lightness`. */
