@@ -3,6 +3,8 @@ import { convertChannelToLinear } from '../../utils/color/linearRgb';
 
 // JPEG compression leaves a clipped area at 254 or 255.
 const CLIPPED_CHANNEL = 254;
+// Below this, noise dominates the ratios of the channels.
+const MINIMUM_HUE_CHANNEL = 40;
 // Both are about three stops below the reference's true lightness, where gain amplifies noise.
 const MINIMUM_LIGHTNESS = { paper: 40, greyCard: 18 };
 // Ratios of linear channels, which do not depend on exposure. Light varies widely from blue shade
@@ -27,8 +29,10 @@ function isPlausibleIlluminant(rgb) {
  * code `referenceClipped`, `referenceTooDark` or `referenceTooColorful`.
  */
 export function validateLightingReference(rgb, referenceType = 'paper') {
+  const maximumChannel = Math.max(rgb.r, rgb.g, rgb.b);
+  const hasHue = maximumChannel >= MINIMUM_HUE_CHANNEL;
+  if (hasHue && !isPlausibleIlluminant(rgb)) return 'referenceTooColorful';
   if (convertRgbToLab(rgb).L < MINIMUM_LIGHTNESS[referenceType]) return 'referenceTooDark';
-  if (!isPlausibleIlluminant(rgb)) return 'referenceTooColorful';
-  if (Math.max(rgb.r, rgb.g, rgb.b) >= CLIPPED_CHANNEL) return 'referenceClipped';
+  if (maximumChannel >= CLIPPED_CHANNEL) return 'referenceClipped';
   return null;
 }

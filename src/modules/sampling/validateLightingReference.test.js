@@ -13,6 +13,7 @@ test.each([
   ['very dark paper', [70, 70, 70], 'paper', 'referenceTooDark'],
   ['black', [0, 0, 0], 'greyCard', 'referenceTooDark'],
   ['pure red', [255, 0, 0], 'paper', 'referenceTooColorful'],
+  ['dark red', [130, 14, 10], 'paper', 'referenceTooColorful'],
   ['skin', [220, 160, 130], 'paper', 'referenceTooColorful'],
   ['pale yellow', [240, 240, 150], 'paper', 'referenceTooColorful'],
   ['pale green', [170, 220, 180], 'paper', 'referenceTooColorful'],
