@@ -5,6 +5,7 @@ import {
   openPaint,
   searchPaints,
 } from '../../../test/browser/support/paintSteps';
+import { KNIGHT_POINTS, tapPhoto, waitForPhoto } from '../../../test/browser/support/pickerSteps';
 
 const DEMO = { catalog: 'full', demo: 'standard' };
 
@@ -24,6 +25,14 @@ async function enterHex(app, text) {
   await choosePaintAction(app, 'results.correction.hex');
   await app.page.getByRole('textbox').fill(text);
   await app.tap(app.t('picker.useColor'));
+}
+
+async function sampleShield(app) {
+  await choosePaintAction(app, 'results.correction.sample');
+  await app.tap(app.t('common.photo.gallery'));
+  await app.pickGalleryFile('knight.jpg');
+  await waitForPhoto(app);
+  await tapPhoto(app, KNIGHT_POINTS.shield);
 }
 
 export const scenes = [
@@ -46,6 +55,7 @@ export const scenes = [
   createPaintScene('note', 'Mephiston Red', app => app.tap(app.t('results.detail.addNote'))),
   createPaintScene('invalid-hex', 'Mephiston Red', app => enterHex(app, 'red')),
   createPaintScene('corrected', 'Mephiston Red', app => enterHex(app, '#A3201A')),
+  createPaintScene('photo-correction', 'Mephiston Red', sampleShield),
   createPaintScene('barcodes', 'Mephiston Red', app =>
     choosePaintAction(app, 'results.barcodes.title'),
   ),

@@ -22,7 +22,6 @@ const FULL_RELAXATION = {
 export function createSelection(sourcePaint) {
   return {
     isOwnedOnly: false,
-    isDiscontinuedHidden: false,
     paintType: sourcePaint ? getEquivalentPaintType(sourcePaint) : 'opaque',
     brandIds: null,
   };
@@ -43,7 +42,10 @@ export function createEquivalentScope(favouriteBrandIds, sourceBrandId) {
   };
 }
 
-/** Returns the matcher filter for `selection`. `ownedPaintIds` is read only for "Owned only". */
+/**
+ * Returns the matcher filter for `selection`. `ownedPaintIds` is read only for "Owned only", which
+ * overrides `isDiscontinuedHidden`: an owned paint is usable whether or not it is still sold.
+ */
 export function createFilter(selection, brandScope, ownedPaintIds) {
   const { preselectedBrandIds, excludedBrandId } = brandScope;
   return {
@@ -51,7 +53,7 @@ export function createFilter(selection, brandScope, ownedPaintIds) {
     brandIds: without(selection.brandIds ?? preselectedBrandIds, excludedBrandId),
     excludedBrandId,
     includeCustom: selection.brandIds === null,
-    includeDiscontinued: !selection.isDiscontinuedHidden,
+    includeDiscontinued: selection.isOwnedOnly || !selection.isDiscontinuedHidden,
     paintIds: selection.isOwnedOnly ? ownedPaintIds : undefined,
   };
 }

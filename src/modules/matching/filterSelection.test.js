@@ -33,6 +33,14 @@ describe('createSelection', () => {
 });
 
 describe('createFilter', () => {
+  test('isOwnedOnly keeps an owned discontinued paint despite isDiscontinuedHidden', () => {
+    const selection = { ...createSelection(), isOwnedOnly: true, isDiscontinuedHidden: true };
+
+    const filter = createFilter(selection, SCOPE, [MECHRITE_RED.id]);
+
+    expect(filterPaints(paints, filter)).toEqual([MECHRITE_RED]);
+  });
+
   test('preselects the favourite brands and lets custom paints pass', () => {
     expect(createFilter(createSelection(), SCOPE)).toMatchObject({
       brandIds: FAVOURITE_BRAND_IDS,
@@ -105,7 +113,6 @@ describe('toggleOwnedOnly', () => {
 describe('findRelaxation', () => {
   test.each([
     ['allBrands', { brandIds: ['unknown-brand'] }, []],
-    ['showDiscontinued', { isOwnedOnly: true, isDiscontinuedHidden: true }, [MECHRITE_RED.id]],
     ['allTypes', { isOwnedOnly: true }, [NULN_OIL.id]],
     ['showUnowned', { isOwnedOnly: true }, []],
     ['clearFilters', { isOwnedOnly: true, brandIds: ['unknown-brand'] }, []],
@@ -113,6 +120,14 @@ describe('findRelaxation', () => {
     const selection = { ...createSelection(), ...changes };
 
     expect(findRelaxation(selection, createCandidateCheck(ownedPaintIds)).name).toBe(expectedName);
+  });
+
+  test('returns showDiscontinued when every candidate is discontinued', () => {
+    const selection = { ...createSelection(), isDiscontinuedHidden: true };
+    const hasCandidates = candidate =>
+      filterPaints([MECHRITE_RED], createFilter(candidate, SCOPE)).length > 0;
+
+    expect(findRelaxation(selection, hasCandidates).name).toBe('showDiscontinued');
   });
 
   test('its changes give candidates for any selection and inventory', () => {

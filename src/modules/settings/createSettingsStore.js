@@ -10,6 +10,7 @@ export const DEFAULT_SETTINGS = {
   lowStockThreshold: 1,
   projectsEnabled: true,
   sampleSize: 5,
+  isDiscontinuedHidden: false,
   inventorySortKey: 'brand',
   inventoryLayout: 'list',
   hasSeenLightingHint: false,

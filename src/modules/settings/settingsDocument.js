@@ -22,6 +22,7 @@ export const settingsDocument = {
     lowStockThreshold: createIntegerSchema(LOW_STOCK_THRESHOLD_RANGE),
     projectsEnabled: v.boolean(),
     sampleSize: v.picklist(SAMPLE_SIZES),
+    isDiscontinuedHidden: v.boolean(),
     inventorySortKey: v.picklist(['brand', 'name', 'quantity', 'color']),
     inventoryLayout: v.picklist(['list', 'grid']),
     hasSeenLightingHint: v.boolean(),

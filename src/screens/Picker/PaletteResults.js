@@ -14,6 +14,7 @@ import { NoMatches } from '../shared/results/NoMatches';
 import { ResultNote } from '../shared/results/ResultNote';
 import { useResultActions } from '../shared/results/useResultActions';
 import { PaletteRow } from './PaletteRow';
+import { ReplaceDiscontinuedButton } from './ReplaceDiscontinuedButton';
 
 /** The pins of Find palette, each with its best match. `tool` comes from usePaletteTool. */
 export function PaletteResults({ tool, matchFilter, photo, isCompact, onNudgePin }) {
@@ -70,6 +71,7 @@ export function PaletteResults({ tool, matchFilter, photo, isCompact, onNudgePin
       {!isCompact && samples.length > 0 && (
         <View>
           <MatchFilterChips matchFilter={matchFilter} />
+          <ReplaceDiscontinuedButton matches={matches} matchFilter={matchFilter} />
           {matches.map((match, index) => (
             <PaletteRow
               key={index}

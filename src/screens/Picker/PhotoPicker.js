@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { MediaHint } from '../../components/MediaHint';
 import { useIsTablet } from '../../components/theme/useIsTablet';
+import { useBackButton } from '../../components/useBackButton';
 import { useStoreState } from '../../modules/app/useStores';
 import { useMatchFilter } from '../shared/results/useMatchFilter';
 import { BottomPanel } from '../shared/sampling/BottomPanel';
@@ -26,6 +28,7 @@ export function PhotoPicker({ source, onClose }) {
   const isTablet = useIsTablet();
   const matchFilter = useMatchFilter();
   const storeReference = useStoreState('projects', state => state.setPhotoLightingReference);
+  const [selectedTab, setSelectedTab] = useState('matches');
   const [panelHeight, setPanelHeight] = useState(0);
 
   const sampling = usePhotoSampling({
@@ -52,6 +55,14 @@ export function PhotoPicker({ source, onClose }) {
     [source, lightingTool.activeReference],
   );
 
+  function closeToolOrPhoto() {
+    if (isNudging) setIsNudging(false);
+    else if (lightingTool.isSelecting) lightingTool.cancelSelection();
+    else if (paletteTool.isOpen) paletteTool.closeTool();
+    else onClose();
+  }
+  useBackButton(closeToolOrPhoto, useIsFocused());
+
   function togglePalette() {
     lightingTool.cancelSelection();
     if (paletteTool.isOpen) paletteTool.closeTool();
@@ -64,7 +75,15 @@ export function PhotoPicker({ source, onClose }) {
     if (paletteTool.isOpen) {
       return <PaletteResults tool={paletteTool} onNudgePin={() => setIsNudging(true)} {...props} />;
     }
-    return sample ? <SampleResults sample={sample} {...props} /> : <SamplingInstructions />;
+    if (!sample) return <SamplingInstructions />;
+    return (
+      <SampleResults
+        sample={sample}
+        selectedTab={selectedTab}
+        onSelectTab={setSelectedTab}
+        {...props}
+      />
+    );
   }
 
   return (

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useBackButton } from '../../components/useBackButton';
 import { HexPicker } from './HexPicker';
 import { PhotoPicker } from './PhotoPicker';
 import { SourceChooser } from './SourceChooser';
@@ -8,9 +6,10 @@ import { usePickerSource } from './usePickerSource';
 /** The Picker tab. The params `{projectId, photoId}` open that project photo. */
 export function PickerScreen({ route }) {
   const { source, openPhoto, openHex, closeSource } = usePickerSource(route.params);
-  useBackButton(closeSource, useIsFocused() && source !== null);
 
   if (!source) return <SourceChooser onOpenPhoto={openPhoto} onOpenHex={openHex} />;
   if (source.hex) return <HexPicker hex={source.hex} onClose={closeSource} />;
+  // The key resets the tools. It also keeps React's development build from listing every byte of
+  // `pixels`, which it does for a changed prop.
   return <PhotoPicker key={source.image.path} source={source} onClose={closeSource} />;
 }

@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { MECHRITE_RED } from '../../../test/fixtures/paints';
 import { layOutPhoto, openGalleryPhoto, tapPhoto } from '../../../test/pickerSteps';
 import { renderApp } from '../../../test/renderApp';
 
@@ -154,6 +156,17 @@ describe('lighting', () => {
     expect(await findSampleHeading('#EDBE67')).toBeOnTheScreen();
   });
 
+  test('the selected results tab survives a correction', async () => {
+    const app = await renderPhoto(LAMP_PHOTO);
+    await tapPhoto(MODEL_POINT);
+    await pressButton(app, 'Shades', 'tab');
+
+    await pressButton(app, 'Fix lighting');
+    await tapPhoto(PAPER_POINT);
+
+    expect(screen.getByRole('tab', { name: 'Shades' })).toBeSelected();
+  });
+
   test('a clipped reference is refused with the reason', async () => {
     const app = await renderPhoto({ hex: '#FFFFFF' });
     await pressButton(app, 'Fix lighting');
@@ -178,6 +191,28 @@ describe('palette', () => {
     await pressButton(app, 'Remove pin 2');
 
     expect(screen.getByRole('button', { name: 'Add all 2 to project…' })).toBeOnTheScreen();
+  });
+
+  test('a discontinued match is replaced in one tap', async () => {
+    const app = await renderPhoto({ hex: MECHRITE_RED.hex });
+    await pressButton(app, 'Find palette', 'switch');
+    await screen.findByText('Mechrite Red');
+
+    await pressButton(app, 'Replace 1 discontinued paint');
+
+    expect(screen.getByRole('button', { name: /ΔE/ })).not.toHaveTextContent(/Discontinued/);
+  });
+
+  test('the Android back button closes the palette and keeps the photo', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderPalette();
+    const [, handleBack] = addListener.mock.lastCall;
+
+    await act(async () => handleBack());
+
+    expect(screen.getByRole('heading', { name: 'Touch a colour' })).toBeOnTheScreen();
+    platform.restore();
   });
 
   test('all pins are saved to a project in one step', async () => {

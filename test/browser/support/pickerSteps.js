@@ -5,7 +5,7 @@ export const KNIGHT_POINTS = {
   armour: { x: 0.43, y: 0.42 },
   shield: { x: 0.7, y: 0.49 },
   tabard: { x: 0.5, y: 0.62 },
-  paper: { x: 0.85, y: 0.15 },
+  paper: { x: 0.88, y: 0.3 },
 };
 
 /** The photo's own element, whose box follows the pan and zoom. */

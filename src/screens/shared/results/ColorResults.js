@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -19,18 +19,20 @@ const PANELS = { matches: MatchesPanel, shades: ShadesPanel, mix: MixPanel };
  *   `color` is `{hex, rgb, lab}`; `samplePoint` (0 to 1) is optional.
  * @param matchFilter From useMatchFilter.
  * @param photo The photo that addToProject stores with an entry, or null.
- * @param isCompact Shows only the best match, and keeps the selected tab for later.
+ * @param selectedTab `matches`, `shades` or `mix`.
+ * @param isCompact Shows only the best match, whatever `selectedTab` is.
  */
 export const ColorResults = memo(function ColorResults({
   source,
   matchFilter,
   photo = null,
+  selectedTab,
+  onSelectTab,
   isCompact,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const actions = useResultActions(photo);
-  const [selectedTab, setSelectedTab] = useState('matches');
   const tab = isCompact ? 'matches' : selectedTab;
   const Panel = PANELS[tab];
   const tabFilter = tab === 'shades' ? matchFilter.forToneRamp : matchFilter;
@@ -48,7 +50,7 @@ export const ColorResults = memo(function ColorResults({
             label={t('results.tabs.label')}
             options={tabOptions}
             value={tab}
-            onChange={setSelectedTab}
+            onChange={onSelectTab}
             style={styles.tabs}
           />
           {tab !== 'mix' && <MatchFilterChips matchFilter={tabFilter} />}

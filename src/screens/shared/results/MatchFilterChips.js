@@ -17,15 +17,11 @@ export function MatchFilterChips({ matchFilter, style }) {
   const { showSheet } = useOverlays();
   const { haptics } = useServices();
   const catalog = useCatalog();
-  const { filter, selection, setSelection, brandScope } = matchFilter;
+  const { filter, selection, updateSelection, brandScope } = matchFilter;
   const brands = union(brandScope.offeredBrandIds, filter.brandIds)
     .map(brandId => catalog.getBrands().find(brand => brand.id === brandId))
     .filter(Boolean);
   const typeLabel = t(`common.paintTypes.${selection.paintType}`);
-
-  function updateSelection(changes) {
-    setSelection(current => ({ ...current, ...changes }));
-  }
 
   function selectOnlyBrand(brandId) {
     haptics.triggerLightImpact();
@@ -36,7 +32,13 @@ export function MatchFilterChips({ matchFilter, style }) {
     showSheet({
       title: t('results.filter.paintType'),
       renderContent: close => (
-        <PaintTypeMenu initialSelection={selection} onChange={updateSelection} onClose={close} />
+        <PaintTypeMenu
+          selectedPaintType={selection.paintType}
+          onSelect={paintType => {
+            updateSelection({ paintType });
+            close();
+          }}
+        />
       ),
     });
   }
@@ -61,7 +63,7 @@ export function MatchFilterChips({ matchFilter, style }) {
       <Chip
         label={t('results.filter.ownedOnly')}
         isSelected={selection.isOwnedOnly}
-        onPress={() => setSelection(toggleOwnedOnly)}
+        onPress={() => updateSelection(toggleOwnedOnly(selection))}
       />
       <Chip
         label={typeLabel}

@@ -96,10 +96,19 @@ test('Hide discontinued removes the tagged paints', async () => {
   expect(within(getMatchRows()[0]).getByText('Discontinued')).toBeOnTheScreen();
 
   await press('Paint type: Opaque');
-  await press('Hide discontinued', 'switch');
+  await press(/^Hide discontinued/, 'switch');
   await press('Close');
 
   expectEveryMatchRow(/^(?!.*Discontinued)/);
+});
+
+test('Hide discontinued is stored as a setting', async () => {
+  const { press, readState } = await renderResults(BLUE);
+
+  await press('Paint type: Opaque');
+  await press(/^Hide discontinued/, 'switch');
+
+  expect(await readState('settings')).toMatchObject({ isDiscontinuedHidden: true });
 });
 
 test('a custom paint passes the preselected favourites', async () => {

@@ -11,7 +11,7 @@ import { filterPaints } from '../../../modules/matching/filterPaints';
 import { createFilter, findRelaxation } from '../../../modules/matching/filterSelection';
 
 /** Explains that no paint passes `matchFilter`, and offers the change that brings paints back. */
-export function NoMatches({ matchFilter: { selection, setSelection, brandScope } }) {
+export function NoMatches({ matchFilter: { selection, updateSelection, brandScope } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paints = useCatalog().getAllPaints();
@@ -36,7 +36,7 @@ export function NoMatches({ matchFilter: { selection, setSelection, brandScope }
     >
       <Button
         label={t(`results.noMatches.relaxations.${relaxation.name}`)}
-        onPress={() => setSelection({ ...selection, ...relaxation.changes })}
+        onPress={() => updateSelection(relaxation.changes)}
       />
       {isInventoryEmpty && (
         <Button

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CheckRow } from '../../../components/CheckRow';
@@ -6,24 +5,13 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { createUseStyles } from '../../../components/theme/createUseStyles';
 import { SPACING } from '../../../components/theme/scales';
 import { FILTER_PAINT_TYPES } from '../../../modules/matching/filterSelection';
+import { useSetting } from '../useSetting';
 
-/** The content of the type sheet. `onChange` receives the changed fields of the selection. */
-export function PaintTypeMenu({ initialSelection, onChange, onClose }) {
+/** The content of the type sheet: the paint types, and the Hide discontinued setting. */
+export function PaintTypeMenu({ selectedPaintType, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isDiscontinuedHidden, setIsDiscontinuedHidden] = useState(
-    initialSelection.isDiscontinuedHidden,
-  );
-
-  function selectPaintType(paintType) {
-    onChange({ paintType });
-    onClose();
-  }
-
-  function changeDiscontinued(isHidden) {
-    setIsDiscontinuedHidden(isHidden);
-    onChange({ isDiscontinuedHidden: isHidden });
-  }
+  const [isDiscontinuedHidden, setIsDiscontinuedHidden] = useSetting('isDiscontinuedHidden');
 
   return (
     <>
@@ -33,15 +21,16 @@ export function PaintTypeMenu({ initialSelection, onChange, onClose }) {
           role="radio"
           label={t(`common.paintTypes.${paintType}`)}
           description={t(`results.filter.paintTypeHints.${paintType}`)}
-          isChecked={paintType === initialSelection.paintType}
-          onPress={() => selectPaintType(paintType)}
+          isChecked={paintType === selectedPaintType}
+          onPress={() => onSelect(paintType)}
         />
       ))}
       <View style={styles.divider} />
       <SwitchRow
         label={t('results.filter.hideDiscontinued')}
+        description={t('results.filter.hideDiscontinuedHint')}
         isOn={isDiscontinuedHidden}
-        onChange={changeDiscontinued}
+        onChange={setIsDiscontinuedHidden}
       />
     </>
   );

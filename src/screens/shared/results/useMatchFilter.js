@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useStoreState } from '../../../modules/app/useStores';
+import { useStores, useStoreState } from '../../../modules/app/useStores';
 import { getOwnedPaintIds } from '../../../modules/inventory/inventorySelectors';
 import {
   createEquivalentScope,
@@ -10,23 +10,34 @@ import {
 
 /**
  * Holds the state of the filter chips, for a sample or for the equivalents of `sourcePaint`.
+ * `isDiscontinuedHidden` is a stored setting; the other fields last as long as the caller.
  *
- * Returns a memoized `{filter, selection, setSelection, brandScope, forToneRamp}`. `filter` is for
- * the matcher. `forToneRamp` is the same selection in a scope that has the brand of `sourcePaint`.
+ * Returns a memoized `{filter, selection, updateSelection, brandScope, forToneRamp}`. `filter` is
+ * for the matcher. `forToneRamp` is the same selection in a scope with the brand of `sourcePaint`.
  */
 export function useMatchFilter({ sourcePaint } = {}) {
-  const [selection, setSelection] = useState(() => createSelection(sourcePaint));
+  const { settings } = useStores();
+  const [localSelection, setLocalSelection] = useState(() => createSelection(sourcePaint));
+  const isDiscontinuedHidden = useStoreState('settings', state => state.isDiscontinuedHidden);
   const favouriteBrandIds = useStoreState('settings', state => state.favouriteBrandIds);
   const matchLimit = useStoreState('settings', state => state.matchLimit);
   const ownedPaintIds = useStoreState('inventory', state =>
-    selection.isOwnedOnly ? getOwnedPaintIds(state) : null,
+    localSelection.isOwnedOnly ? getOwnedPaintIds(state) : null,
   );
   const sourceBrandId = sourcePaint?.brandId;
 
   return useMemo(() => {
+    const selection = { ...localSelection, isDiscontinuedHidden };
+
+    function updateSelection({ isDiscontinuedHidden: isHidden, ...localChanges }) {
+      setLocalSelection(current => ({ ...current, ...localChanges }));
+      if (isHidden !== undefined)
+        settings.getState().updateSettings({ isDiscontinuedHidden: isHidden });
+    }
+
     function applyScope(brandScope, limit) {
       const filter = { ...createFilter(selection, brandScope, ownedPaintIds), limit };
-      return { filter, selection, setSelection, brandScope };
+      return { filter, selection, updateSelection, brandScope };
     }
 
     const preselected = applyScope(
@@ -37,5 +48,13 @@ export function useMatchFilter({ sourcePaint } = {}) {
       ? applyScope(createEquivalentScope(favouriteBrandIds, sourceBrandId))
       : preselected;
     return { ...forRanking, forToneRamp: preselected };
-  }, [selection, favouriteBrandIds, matchLimit, ownedPaintIds, sourceBrandId]);
+  }, [
+    settings,
+    localSelection,
+    isDiscontinuedHidden,
+    favouriteBrandIds,
+    matchLimit,
+    ownedPaintIds,
+    sourceBrandId,
+  ]);
 }

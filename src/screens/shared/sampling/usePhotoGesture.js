@@ -65,21 +65,24 @@ export function usePhotoGesture({ viewport, onTouch }) {
   const pan = Gesture.Pan()
     .minPointers(2)
     .averageTouches(true)
-    .onTouchesDown(event => {
-      isMultiTouch.set(event.numberOfTouches > 1);
-      dragPixel.set(null);
-    })
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = transform.get();
       transform.set(clampTransform({ scale, x: x + changeX, y: y + changeY }, imageSize, frame));
     });
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    const current = transform.get();
-    const lowerBound = Math.min(minScale, current.scale);
-    const scale = clampToRange(current.scale * scaleChange, lowerBound, maxScale);
-    const zoomed = zoomTransform(current, scale, { x: focalX, y: focalY });
-    transform.set(clampTransform(zoomed, imageSize, frame));
-  });
+  // The pinch counts the fingers because on Android only it lasts until all are lifted. The pan
+  // restarts when one finger is lifted and put back, and would then count one.
+  const pinch = Gesture.Pinch()
+    .onTouchesDown(event => {
+      isMultiTouch.set(event.numberOfTouches > 1);
+      dragPixel.set(null);
+    })
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const current = transform.get();
+      const lowerBound = Math.min(minScale, current.scale);
+      const scale = clampToRange(current.scale * scaleChange, lowerBound, maxScale);
+      const zoomed = zoomTransform(current, scale, { x: focalX, y: focalY });
+      transform.set(clampTransform(zoomed, imageSize, frame));
+    });
 
   const gesture = Gesture.Simultaneous(pan, pinch, Gesture.Race(longPress, drag, tap));
   return { gesture, dragPixel };
