@@ -7,13 +7,13 @@ import { ThemeProvider } from './components/theme/ThemeProvider';
 import { AppProvider } from './modules/app/AppProvider';
 import { useAppLoader } from './modules/app/useAppLoader';
 import { useLanguageSetting } from './modules/app/useLanguageSetting';
-import { useStoreState } from './modules/app/useStores';
+import { useThemeSetting } from './modules/app/useThemeSetting';
 import { RootNavigator } from './screens/navigation/RootNavigator';
 import { BlockingErrorScreen } from './screens/Startup/BlockingErrorScreen';
 import { StartupErrorScreen } from './screens/Startup/StartupErrorScreen';
 
 function LoadedApp({ i18n }) {
-  const theme = useStoreState('settings', state => state.theme);
+  const theme = useThemeSetting();
   useLanguageSetting(i18n);
   return (
     <I18nextProvider i18n={i18n}>

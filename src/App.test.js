@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createTestStores } from '../test/createTestStores';
 import { renderApp } from '../test/renderApp';
 import { createMemoryServices } from '../test/services/createMemoryServices';
 
@@ -12,6 +13,17 @@ test('shows the five tabs', async () => {
     'Inventory',
     'Settings',
   ]);
+});
+
+test('passes the stored theme to the system', async () => {
+  const services = createMemoryServices();
+  const { stores } = await createTestStores(services);
+  stores.settings.getState().updateSettings({ theme: 'dark' });
+  await stores.persistence.flush();
+
+  await renderApp({ services });
+
+  expect(services.appearance.setTheme).toHaveBeenLastCalledWith('dark');
 });
 
 test('a corrupt catalog blocks the app until Retry succeeds', async () => {

@@ -5,13 +5,12 @@ import { useTheme } from './theme/ThemeProvider';
 
 /** The themed input inside TextField and SearchField. */
 export function TextInput({ style, ...props }) {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <NativeTextInput
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textMuted}
-      keyboardAppearance={isDark ? 'dark' : 'light'}
       style={[styles.input, style]}
       {...props}
     />

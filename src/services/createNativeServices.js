@@ -1,4 +1,5 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { appearance } from './appearance';
 import { archive } from './archive';
 import { camera } from './camera/camera';
 import { catalogLoader } from './catalogLoader';
@@ -16,6 +17,7 @@ import { textRecognizer } from './textRecognizer/textRecognizer';
 /** Returns the `services` prop of App for Android and iOS. Paths have no URI scheme. */
 export function createNativeServices() {
   return {
+    appearance,
     archive,
     camera,
     catalogLoader,

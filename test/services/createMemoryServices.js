@@ -18,8 +18,9 @@ function convertToBytes(content) {
 
 /**
  * Returns every service of the app, in memory, plus `controls` for the test. `overrides` replaces
- * whole services. The clipboard, links and haptics are `jest.fn`s. With an empty queue, the gallery
- * and the document picker report a cancellation and the camera captures a grey image.
+ * whole services. The appearance, clipboard, links and haptics are `jest.fn`s. With an empty queue,
+ * the gallery and the document picker report a cancellation and the camera captures a grey
+ * image.
  */
 export function createMemoryServices(overrides = {}) {
   const device = createSimulatedDevice();
@@ -66,6 +67,7 @@ export function createMemoryServices(overrides = {}) {
     clipboard: { copyText: jest.fn() },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn() },
     locale: { getLanguageTags: () => ['en-GB'] },
+    appearance: { setTheme: jest.fn() },
     haptics: { triggerLightImpact: jest.fn() },
     safeArea: { Provider: SafeAreaProvider },
     ...overrides,

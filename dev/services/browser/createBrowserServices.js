@@ -69,6 +69,7 @@ export async function createBrowserServices({ device, catalog }) {
       openSettings: () => showSystemDialog('system-settings'),
     },
     locale: { getLanguageTags: () => [...navigator.languages] },
+    appearance: { setTheme: () => {} },
     haptics: { triggerLightImpact: () => {} },
     safeArea: createSafeArea(device),
   };

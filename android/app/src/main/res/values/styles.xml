@@ -3,7 +3,7 @@
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <!-- Continues the launch screen until the first React Native frame. -->
         <item name="android:windowBackground">@color/icon_background</item>
-        <!-- The cursor and selection handles. Mid-grey, because the in-app theme can differ from the system theme. -->
+        <!-- The cursor and selection handles. Mid-grey is visible in both themes. -->
         <item name="colorAccent">@color/accent</item>
         <!-- TextField draws its own background and padding. -->
         <item name="android:editTextBackground">@android:color/transparent</item>
