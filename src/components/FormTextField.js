@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useDismissalGuard } from './overlays/useDismissalGuard';
 import { TextField } from './TextField';
 
 /**
@@ -9,6 +10,7 @@ import { TextField } from './TextField';
 export function FormTextField({ control, name, errorArea, ...props }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  useDismissalGuard(fieldState.isDirty);
   return (
     <TextField
       ref={field.ref}

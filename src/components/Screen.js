@@ -1,7 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './FormScrollView';
 import { createUseStyles } from './theme/createUseStyles';
 import { READABLE_WIDTH, SPACING } from './theme/scales';
 
@@ -31,13 +32,12 @@ export function Screen({ header, footer, isScrollable = true, isWide, isEdgeToEd
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header && <View style={column}>{header}</View>}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             style={styles.fill}
             contentContainerStyle={[styles.scrollContent, column]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { createUseStyles } from './theme/createUseStyles';
@@ -11,6 +11,12 @@ import { RADII, SPACING } from './theme/scales';
 export function Stepper({ label, value, min = 0, max = 99, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function changeValue(newValue) {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(String(newValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -18,9 +24,9 @@ export function Stepper({ label, value, min = 0, max = 99, onChange }) {
         icon={Minus}
         variant="plain"
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text variant="bodyStrong" isNumeric aria-live="polite" style={styles.value}>
+      <Text variant="bodyStrong" isNumeric style={styles.value}>
         {value}
       </Text>
       <IconButton
@@ -28,7 +34,7 @@ export function Stepper({ label, value, min = 0, max = 99, onChange }) {
         icon={Plus}
         variant="plain"
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

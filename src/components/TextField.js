@@ -4,11 +4,13 @@ import { Text } from './Text';
 import { TextInput } from './TextInput';
 import { createUseStyles } from './theme/createUseStyles';
 import { RADII, SPACING } from './theme/scales';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A labelled input, with `trailing` beside it and its hint or error below. Takes TextInput props. */
 export function TextField({ label, hint, error, trailing, onBlur, style, ...props }) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -37,7 +39,7 @@ export function TextField({ label, hint, error, trailing, onBlur, style, ...prop
         {trailing}
       </View>
       {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {error}
         </Text>
       )}

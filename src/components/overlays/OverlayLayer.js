@@ -1,16 +1,27 @@
-import { useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { MEDIA_COLORS } from '../theme/colors';
 import { MOTION_DURATION_MS } from '../theme/scales';
 import { useBackButton } from '../useBackButton';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { UnsavedFieldIdsContext } from './useDismissalGuard';
 
 /** The scrim, transition and dismissal that every overlay shares. Only the top one is reachable. */
 export function OverlayLayer({ layer, isTop }) {
-  const { render, close, remove, isClosing } = layer;
+  const { render, close, remove, isDismissible, isClosing } = layer;
+  const confirmDiscard = useDiscardConfirmation();
+  const [unsavedFieldIds] = useState(() => new Set());
   const visibility = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
-  const dismiss = () => close();
+
+  /** Resolves with false if the overlay stays open. */
+  async function dismiss() {
+    if (!isDismissible) return false;
+    if (unsavedFieldIds.size > 0 && !(await confirmDiscard())) return false;
+    close();
+    return true;
+  }
 
   useBackButton(dismiss, isTop);
 
@@ -29,9 +40,9 @@ export function OverlayLayer({ layer, isTop }) {
       style={[styles.layer, isClosing && styles.closing, fadeStyle]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
-        {render(close, visibility)}
-      </KeyboardAvoidingView>
+      <UnsavedFieldIdsContext value={unsavedFieldIds}>
+        {render({ close, dismiss, visibility })}
+      </UnsavedFieldIdsContext>
     </Animated.View>
   );
 }
@@ -43,7 +54,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: MEDIA_COLORS.scrim,
   },
-  // Swallows touches, so that a second tap cannot repeat the action that closed the overlay.
+  // Consumes touches, so that a second tap cannot repeat the action that closed the overlay.
   closing: { pointerEvents: 'box-only' },
-  content: { flex: 1, pointerEvents: 'box-none' },
 });

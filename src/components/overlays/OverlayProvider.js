@@ -1,80 +1,10 @@
-import uniqueId from 'lodash/uniqueId';
 import { useMemo, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { waitForNextTask } from '../../utils/waitForNextTask';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/scales';
-import { ActionList } from './ActionList';
-import { ConfirmationDialog } from './ConfirmationDialog';
+import { createOverlayFunctions } from './createOverlayFunctions';
 import { OverlayLayer } from './OverlayLayer';
-import { ProgressDialog } from './ProgressDialog';
-import { Sheet } from './Sheet';
 import { Toast } from './Toast';
 import { OverlayContext } from './useOverlays';
-
-function createOverlayFunctions(setLayers, setToast) {
-  function closeLayer(id) {
-    Keyboard.dismiss();
-    setLayers(layers =>
-      layers.map(layer => (layer.id === id ? { ...layer, isClosing: true } : layer)),
-    );
-  }
-
-  function showLayer(render, id = uniqueId()) {
-    Keyboard.dismiss();
-    return new Promise(resolve => {
-      function close(result = null) {
-        closeLayer(id);
-        resolve(result);
-      }
-      function remove() {
-        setLayers(layers => layers.filter(layer => layer.id !== id));
-      }
-      setLayers(layers => [...layers, { id, render, close, remove, isClosing: false }]);
-    });
-  }
-
-  function showSheet({ renderContent, ...props }) {
-    return showLayer((close, visibility) => (
-      <Sheet {...props} visibility={visibility} onClose={() => close()}>
-        {renderContent(close)}
-      </Sheet>
-    ));
-  }
-
-  async function showActionSheet({ title, actions }) {
-    const action = await showSheet({
-      title,
-      renderContent: close => <ActionList actions={actions.filter(Boolean)} onSelect={close} />,
-    });
-    return action?.onPress();
-  }
-
-  async function showConfirmation(props) {
-    return Boolean(await showLayer(close => <ConfirmationDialog {...props} onAnswer={close} />));
-  }
-
-  async function runWithProgress(message, task) {
-    const id = uniqueId();
-    showLayer(() => <ProgressDialog message={message} />, id);
-    try {
-      // The task may block the JavaScript thread, so the dialog is drawn first.
-      await new Promise(resolve => requestAnimationFrame(resolve));
-      await waitForNextTask();
-      return await task();
-    } finally {
-      closeLayer(id);
-    }
-  }
-
-  return {
-    runWithProgress,
-    showSheet,
-    showActionSheet,
-    showConfirmation,
-    showFullScreen: ({ renderContent }) => showLayer(close => renderContent(close)),
-    showToast: toast => setToast({ ...toast, id: uniqueId() }),
-  };
-}
 
 /**
  * Hosts sheets, dialogs and toasts in the app's own view tree. A native modal would cover toasts,
@@ -91,12 +21,16 @@ export function OverlayProvider({ children }) {
       <View collapsable={false} aria-hidden={Boolean(topLayer)} style={styles.content}>
         {children}
       </View>
-      {layers.map(layer => (
-        <OverlayLayer key={layer.id} layer={layer} isTop={layer === topLayer} />
-      ))}
-      {/* Always mounted: it only learns of a keyboard that opens after it mounts. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.toastArea}>
-        {toast && <Toast key={toast.id} toast={toast} onChange={setToast} />}
+      {/* Always mounted, because it ignores a keyboard that opened before it mounted. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.overlays}>
+        <View style={styles.visibleArea}>
+          {layers.map(layer => (
+            <OverlayLayer key={layer.id} layer={layer} isTop={layer === topLayer} />
+          ))}
+          <View style={styles.toastArea}>
+            {toast && <Toast key={toast.id} toast={toast} onChange={setToast} />}
+          </View>
+        </View>
       </KeyboardAvoidingView>
     </OverlayContext>
   );
@@ -104,9 +38,11 @@ export function OverlayProvider({ children }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  overlays: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  // The layers are positioned absolutely, so they would ignore the keyboard padding without it.
+  visibleArea: { flex: 1, pointerEvents: 'box-none' },
   toastArea: {
-    position: 'absolute',
-    inset: 0,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingHorizontal: SPACING.lg,

@@ -1,9 +1,12 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
 import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createI18n } from '../../modules/i18n/createI18n';
 import { Button } from '../Button';
+import { FormTextField } from '../FormTextField';
+import { getLastPressedControl } from '../screenReaderFocus';
 import { OverlayProvider } from './OverlayProvider';
 import { useOverlays } from './useOverlays';
 
@@ -61,16 +64,89 @@ test.each([
   expect(onResult).toHaveBeenCalledWith(expectedResult);
 });
 
-test('the Android back button dismisses the top overlay', async () => {
-  const platform = jest.replaceProperty(Platform, 'OS', 'android');
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  const onResult = await openOverlay(({ showConfirmation }) => showConfirmation(CONFIRMATION));
-  const [, handleBack] = addListener.mock.lastCall;
+test('dismissing a sheet returns screen reader focus to the control that opened it', async () => {
+  await openOverlay(({ showActionSheet }) => showActionSheet({ title: 'Actions', actions: [] }));
+  const openingControl = getLastPressedControl();
 
-  await act(async () => handleBack());
+  await pressButton('Close');
 
-  expect(onResult).toHaveBeenCalledWith(false);
-  platform.restore();
+  const isOpeningControlFocused = () =>
+    AccessibilityInfo.sendAccessibilityEvent.mock.lastCall?.[0] === openingControl;
+  await waitFor(() => expect(isOpeningControlFocused()).toBe(true));
+});
+
+describe('a sheet with a form', () => {
+  function NameForm() {
+    const { control } = useForm({ defaultValues: { name: '' } });
+    return <FormTextField control={control} name="name" label="Name" />;
+  }
+
+  function openForm() {
+    return openOverlay(({ showSheet }) =>
+      showSheet({ title: 'Rename', renderContent: () => <NameForm /> }),
+    );
+  }
+
+  test('closes without a question while it is unedited', async () => {
+    const onResult = await openForm();
+
+    await pressButton('Close');
+
+    expect(onResult).toHaveBeenCalledWith(null);
+  });
+
+  test('keeps typed text when discarding is declined', async () => {
+    await openForm();
+    await userEvent.type(screen.getByLabelText('Name'), 'Orks');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Orks');
+  });
+
+  test('closes when discarding is confirmed', async () => {
+    const onResult = await openForm();
+    await userEvent.type(screen.getByLabelText('Name'), 'Orks');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(onResult).toHaveBeenCalledWith(null);
+  });
+});
+
+describe('the Android back button', () => {
+  let platform;
+
+  beforeEach(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(BackHandler, 'addEventListener');
+  });
+  afterEach(() => platform.restore());
+
+  function pressBack() {
+    const [, handleBack] = BackHandler.addEventListener.mock.lastCall;
+    return act(async () => handleBack());
+  }
+
+  test('dismisses the top overlay', async () => {
+    const onResult = await openOverlay(({ showConfirmation }) => showConfirmation(CONFIRMATION));
+
+    await pressBack();
+
+    expect(onResult).toHaveBeenCalledWith(false);
+  });
+
+  test('does not dismiss a progress dialog', async () => {
+    await openOverlay(({ runWithProgress }) =>
+      runWithProgress('Saving', () => new Promise(() => {})),
+    );
+
+    await pressBack();
+
+    expect(screen.getByText('Saving')).toBeOnTheScreen();
+  });
 });
 
 test('a toast is announced', async () => {

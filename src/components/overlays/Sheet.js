@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { FormScrollView } from '../FormScrollView';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { createUseStyles } from '../theme/createUseStyles';
@@ -16,20 +17,22 @@ const SLIDE_DISTANCE = 120;
 const DISMISS_DISTANCE = 80;
 
 /** The panel of `showSheet`. `visibility` is a shared value from 0 (hidden) to 1. */
-export function Sheet({ title, subtitle, leading, isFullHeight, visibility, onClose, children }) {
+export function Sheet({ title, subtitle, leading, isFullHeight, visibility, onDismiss, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const titleRef = useInitialFocus();
   const dragOffset = useSharedValue(0);
 
+  async function finishDrag(distance) {
+    const isDismissed = distance > DISMISS_DISTANCE && (await onDismiss());
+    if (!isDismissed) dragOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+  }
+
   const dragGesture = Gesture.Pan()
     .activeOffsetY(SPACING.sm)
     .onUpdate(event => dragOffset.set(Math.max(0, event.translationY)))
-    .onEnd(event => {
-      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
-      else dragOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
-    });
+    .onEnd(event => scheduleOnRN(finishDrag, event.translationY));
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - visibility.get()) * SLIDE_DISTANCE + dragOffset.get() }],
   }));
@@ -55,16 +58,14 @@ export function Sheet({ title, subtitle, leading, isFullHeight, visibility, onCl
                 </Text>
                 {subtitle}
               </View>
-              <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+              <IconButton label={t('common.close')} icon={X} onPress={onDismiss} />
             </View>
           </View>
         </GestureDetector>
         {isFullHeight ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         )}
       </Animated.View>
     </View>

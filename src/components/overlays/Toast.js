@@ -6,9 +6,8 @@ import { createUseStyles } from '../theme/createUseStyles';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/scales';
 import { Touchable } from '../Touchable';
 import { useAnnouncement } from '../useAnnouncement';
+import { getToastDuration } from './getToastDuration';
 
-const DURATION_MS = 4000;
-const DURATION_WITH_ACTION_MS = 8000;
 // Clears the tab bar or a screen's footer button.
 const BOTTOM_OFFSET = 78;
 
@@ -20,9 +19,12 @@ export function Toast({ toast, onChange }) {
 
   useAnnouncement(message);
   useEffect(() => {
-    const durationMs = onAction ? DURATION_WITH_ACTION_MS : DURATION_MS;
-    const timeoutId = setTimeout(() => onChange(null), durationMs);
-    return () => clearTimeout(timeoutId);
+    const timeoutIdPromise = getToastDuration(Boolean(onAction)).then(durationMs =>
+      setTimeout(() => onChange(null), durationMs),
+    );
+    return () => {
+      timeoutIdPromise.then(clearTimeout);
+    };
   }, [onAction, onChange]);
 
   function handleAction() {

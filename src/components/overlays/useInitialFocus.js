@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { focusElement } from '../screenReaderFocus';
 import { MOTION_DURATION_MS } from '../theme/scales';
 
 /** Returns a ref for the element that takes screen reader focus once its overlay has opened. */
@@ -7,10 +7,7 @@ export function useInitialFocus() {
   const ref = useRef(null);
 
   useEffect(() => {
-    const timeoutId = setTimeout(
-      () => AccessibilityInfo.sendAccessibilityEvent?.(ref.current, 'focus'),
-      MOTION_DURATION_MS,
-    );
+    const timeoutId = setTimeout(() => focusElement(ref.current), MOTION_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, []);
 

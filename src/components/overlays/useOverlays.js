@@ -14,9 +14,11 @@ export const OverlayContext = createContext(null);
  *   `isFullHeight` hands the space to a list of its own; it adds its own horizontal margin. The
  *   optional elements `leading` and `subtitle` go before and below the title
  * - `showFullScreen({renderContent: close => element})`
- * - `runWithProgress(message, task)`: shows a spinner until the async `task` settles, and returns its result
+ * - `runWithProgress(message, task)`: shows a spinner, which cannot be dismissed, until the async
+ *   `task` settles, and returns its result
  *
  * The content is rendered outside the calling screen, so it must hold or subscribe to its own state.
+ * Dismissing content with an edited FormTextField asks for confirmation.
  */
 export function useOverlays() {
   return useContext(OverlayContext);
