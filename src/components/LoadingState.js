@@ -5,10 +5,10 @@ import { SPACING } from './theme/scales';
 import { useTheme } from './theme/ThemeProvider';
 
 /** Says what is running, with a bar when `progress` (0 to 1) is known and a spinner otherwise. */
-export function LoadingState({ message, progress }) {
+export function LoadingState({ message, progress, style }) {
   const { colors } = useTheme();
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, style]}>
       {progress === undefined ? (
         <ActivityIndicator aria-label={message} size="large" color={colors.text} />
       ) : (

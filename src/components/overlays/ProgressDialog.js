@@ -9,7 +9,7 @@ export function ProgressDialog({ message }) {
   return (
     <View style={styles.area}>
       <Card style={styles.dialog}>
-        <LoadingState message={message} />
+        <LoadingState message={message} style={styles.state} />
       </Card>
     </View>
   );
@@ -18,4 +18,6 @@ export function ProgressDialog({ message }) {
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   dialog: { minWidth: 200, maxWidth: '80%' },
+  // In Yoga, unlike in CSS, a growing child would stretch the card to the height of the screen.
+  state: { flexGrow: 0 },
 });
