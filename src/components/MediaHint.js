@@ -4,9 +4,9 @@ import { MEDIA_COLORS } from './theme/colors';
 import { RADII, SPACING } from './theme/scales';
 
 /** One sentence of guidance floating over a photo or the camera. Touches pass through it. */
-export function MediaHint({ message, style }) {
+export function MediaHint({ message }) {
   return (
-    <View style={[styles.hint, style]}>
+    <View style={styles.hint}>
       <Text variant="bodyMedium" color={MEDIA_COLORS.foreground} style={styles.message}>
         {message}
       </Text>

@@ -11,11 +11,11 @@ import { SPACING, TOUCH_TARGET_SIZE } from './theme/scales';
  * The header of a stack screen: Back (or Close, when `onClose` is given), a title, and `children`
  * as actions. Over a photo or a color, pass `buttonVariant="media"` and no title.
  */
-export function NavigationHeader({ title, onClose, buttonVariant = 'muted', style, children }) {
+export function NavigationHeader({ title, onClose, buttonVariant = 'muted', children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <IconButton
         label={t(onClose ? 'common.close' : 'common.back')}
         icon={onClose ? X : ChevronLeft}

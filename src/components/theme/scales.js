@@ -23,7 +23,6 @@ export const TYPOGRAPHY = {
   display: { fontFamily: FONTS.display, fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },
   title: { fontFamily: FONTS.display, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
   heading: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22 },
-  large: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20 },
   bodyMedium: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 20 },
   bodyStrong: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 20 },
