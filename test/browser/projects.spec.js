@@ -106,6 +106,25 @@ test('a match from a project photo is saved without a question', async ({ app, p
   expect(await app.callService('files.listFiles', PHOTO_DIRECTORY)).toHaveLength(1);
 });
 
+test('a found palette that is added twice from a project photo is stored once', async ({
+  app,
+  page,
+}) => {
+  await app.open({ demo: 'standard' });
+  await openProject(app);
+  await app.tap('Pick colours from photo 1');
+  await waitForPhoto(app);
+  await app.tap(app.t('picker.palette.find'));
+  const addButtonName = new RegExp(
+    `^${app.t('picker.palette.addToProject_other', { count: '\\d' })}`,
+  );
+  await app.tap(addButtonName);
+
+  await app.tap(addButtonName);
+
+  await expect(page.getByText('Already in Order of the Chevron').first()).toBeVisible();
+});
+
 test('a dragged palette entry keeps its new position after a relaunch', async ({ app }) => {
   await app.open({ demo: 'standard' });
   await openProject(app);

@@ -31,6 +31,12 @@ async function openEntryMenu(app) {
   await app.tap(getControlContaining(app, 'Alaitoc Blue'));
 }
 
+async function openPaintAddition(app) {
+  await createSteps(openNewProject, 'projects.palette.addPaint')(app);
+  await app.page.getByRole('searchbox').fill('Mephiston Red');
+  await app.tap(getControlContaining(app, 'Mephiston Red').first());
+}
+
 async function openCategoryMenu(app) {
   await openCategories(app);
   await app.tap(getControlContaining(app, app.t('projects.defaultCategories.army')));
@@ -127,6 +133,7 @@ export const scenes = [
     },
   },
   { name: 'palette-empty', run: openNewProject },
+  { name: 'entry-add', run: openPaintAddition },
   { name: 'entry-menu', options: DEMO, run: openEntryMenu },
   {
     name: 'entry-form',
@@ -190,6 +197,10 @@ export const scenes = [
       await openConversion(app);
       await app.tap('Citadel');
     },
+  },
+  {
+    name: 'convert-empty-inventory',
+    run: createSteps(openPaintAddition, 'projects.entry.add', 'projects.convert.action'),
   },
   { name: 'add-to-project', options: DEMO, run: openAddToProject },
   {

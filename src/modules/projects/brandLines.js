@@ -1,30 +1,26 @@
 import countBy from 'lodash/countBy';
 import orderBy from 'lodash/orderBy';
 import { filterPaints } from '../matching/filterPaints';
-
-// Airbrush and fine-art lines often hold the nearest color, but a recipe is painted with a brush.
-const SPECIALIST_LINE_PATTERN = /\b(air|airbrush|artist|artistic|studio|fluid)\b/i;
+import { isSpecialtyPaint } from '../matching/isSpecialtyPaint';
 
 function getCurrentPaints(catalog, brandId) {
   const filter = { brandIds: [brandId], paintType: 'all', includeDiscontinued: false };
   return filterPaints(catalog.getAllPaints(), filter);
 }
 
-/** Returns the names of a brand's current lines: brush lines first, and the largest first. */
+/** Returns the names of a brand's current lines: core lines first, and the largest first. */
 export function getBrandLines(catalog, brandId) {
   const paintCounts = countBy(getCurrentPaints(catalog, brandId), 'line');
   return orderBy(
     Object.keys(paintCounts).filter(Boolean),
-    [line => SPECIALIST_LINE_PATTERN.test(line), line => paintCounts[line]],
+    [line => isSpecialtyPaint({ brandId, line }), line => paintCounts[line]],
     ['asc', 'desc'],
   );
 }
 
-/** Returns the ids of a brand's current paints in `lines`, or in its brush lines if that is empty. */
+/** Returns the ids of a brand's current paints in `lines`, or in its core lines if that is empty. */
 export function getLinePaintIds(catalog, brandId, lines) {
   return getCurrentPaints(catalog, brandId)
-    .filter(({ line }) =>
-      lines.length > 0 ? lines.includes(line) : !SPECIALIST_LINE_PATTERN.test(line),
-    )
+    .filter(paint => (lines.length > 0 ? lines.includes(paint.line) : !isSpecialtyPaint(paint)))
     .map(paint => paint.id);
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
-import { createEntryRecord, paletteEntrySchema } from './paletteEntry';
+import { createEntryRecord, detachPhoto, paletteEntrySchema } from './paletteEntry';
 import { groupEntries } from './paletteGroups';
 import { createProjectRecord, projectFieldsSchema } from './project';
 import { projectPhotoSchema } from './projectPhoto';
@@ -71,7 +71,7 @@ export function createProjectsStore() {
         changeProject(getPhoto(get(), photoId)?.projectId, {
           photos: get().photos.filter(photo => photo.id !== photoId),
           entries: get().entries.map(entry =>
-            entry.photoId === photoId ? { ...entry, photoId: null, samplePoint: null } : entry,
+            entry.photoId === photoId ? detachPhoto(entry) : entry,
           ),
         });
       },

@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { detachPhoto } from './paletteEntry';
 import { getPhotoPath, removePhotoFiles, writePhotoFile } from './photoFiles';
 import { createProjectRecord, MAX_PROJECT_NAME_LENGTH } from './project';
 import { createPhotoRecord } from './projectPhoto';
@@ -40,9 +41,9 @@ export async function duplicateProject({ stores, files }, projectId, nameSuffix)
   });
   const photoCopies = await copyPhotos(files, getProjectPhotos(state, projectId), project.id);
   const entries = getProjectEntries(state, projectId).map(entry => {
-    const photoId = photoCopies.get(entry.photoId)?.id ?? null;
-    const samplePoint = photoId === null ? null : entry.samplePoint;
-    return { ...entry, id: createUuid(), projectId: project.id, photoId, samplePoint };
+    const copy = { ...entry, id: createUuid(), projectId: project.id };
+    const photo = photoCopies.get(entry.photoId);
+    return photo ? { ...copy, photoId: photo.id } : detachPhoto(copy);
   });
   state.insertProject({ project, photos: [...photoCopies.values()], entries });
   return project;

@@ -87,3 +87,8 @@ export function createEntryRecord(projectId, draft) {
 export function getEntryPaintReferences(entry) {
   return entry.mixture ? entry.mixture.components : [entry];
 }
+
+/** Returns `entry` without its photo and pin. It keeps its sampled color. */
+export function detachPhoto(entry) {
+  return { ...entry, photoId: null, samplePoint: null };
+}

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 /** Model parts that differ only in case are the same part. */
@@ -27,18 +28,39 @@ export function groupEntries(entries) {
   ];
 }
 
-/** Returns `[{id, number, modelPart, hex, x, y}]`, one per sampled point of a group on a photo. */
+function getPointKey({ photoId, samplePoint }) {
+  return `${photoId}:${samplePoint.x},${samplePoint.y}`;
+}
+
+/**
+ * Returns the pin number of each entry that has a point on a photo, by entry id. It is the number
+ * of its model part. Without a model part, each point is numbered after the last model part.
+ */
+export function getPinNumbers(groups) {
+  return new Map(
+    groups.flatMap((group, groupIndex) => {
+      const pinnedEntries = group.entries.filter(entry => entry.samplePoint && entry.sample);
+      const pointKeys = uniq(pinnedEntries.map(getPointKey));
+      return pinnedEntries.map(entry => [
+        entry.id,
+        group.number ?? groupIndex + 1 + pointKeys.indexOf(getPointKey(entry)),
+      ]);
+    }),
+  );
+}
+
+/** Returns `[{id, number, hex, x, y}]`, one per sampled point of a group on a photo. */
 export function getPhotoPins(groups, photoId) {
-  return groups.flatMap(({ number, modelPart, entries }) => {
-    const pins = entries
-      .filter(entry => entry.photoId === photoId && entry.samplePoint && entry.sample)
-      .map(({ id, sample, samplePoint }) => ({
-        id,
-        number,
-        modelPart,
-        hex: sample.hex,
-        ...samplePoint,
-      }));
-    return uniqBy(pins, pin => `${pin.x},${pin.y}`);
-  });
+  const pinNumbers = getPinNumbers(groups);
+  return groups.flatMap(({ entries }) =>
+    uniqBy(
+      entries.filter(entry => entry.photoId === photoId && pinNumbers.has(entry.id)),
+      getPointKey,
+    ).map(({ id, sample, samplePoint }) => ({
+      id,
+      number: pinNumbers.get(id),
+      hex: sample.hex,
+      ...samplePoint,
+    })),
+  );
 }

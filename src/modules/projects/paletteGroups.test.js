@@ -38,3 +38,17 @@ test('a photo has no pin for an entry sampled on another photo', () => {
 
   expect(getPhotoPins(groupEntries(entries), 'front')).toEqual([]);
 });
+
+test('points without a model part are numbered after the last model part', () => {
+  const sampled = { sample: SAMPLE, photoId: 'front' };
+  const entries = createEntries([
+    { ...sampled, samplePoint: { x: 0.25, y: 0.5 } },
+    { modelPart: 'Shield' },
+    { ...sampled, samplePoint: { x: 0.75, y: 0.5 } },
+  ]);
+
+  expect(getPhotoPins(groupEntries(entries), 'front')).toMatchObject([
+    { number: 2, x: 0.25 },
+    { number: 3, x: 0.75 },
+  ]);
+});

@@ -2,9 +2,11 @@ import countBy from 'lodash/countBy';
 import { getPaintType } from '../catalog/paintType';
 import { getLinePaintIds } from './brandLines';
 import { getPalettePaints } from './palettePaints';
+import { separateReplacements } from './separateReplacements';
 
 // Above this ΔE the nearest paint is a different color, so the swap is offered but not preselected.
 const MAX_RECOMMENDED_DELTA_E = 10;
+const ALTERNATIVE_LIMIT = 8;
 
 /** `filters` are tried in order until one holds a paint of the required type. */
 function createTargetCriteria(catalog, { brandId, lines = [], paintIds }) {
@@ -21,21 +23,22 @@ function createTargetCriteria(catalog, { brandId, lines = [], paintIds }) {
   return { isQualified: paint => paintIdSet.has(paint.id), filters: [{ paintIds }] };
 }
 
-function findReplacement(matcher, paint, filters) {
+function findMatches(matcher, paint, filters, limit) {
   const paintType = getPaintType(paint);
   if (!paint.lab || paintType === 'other') {
-    return null;
+    return [];
   }
   for (const filter of filters) {
-    const [match] = matcher.rankPaints(paint.lab, { ...filter, paintType, limit: 1 });
-    if (match) return match;
+    const matches = matcher.rankPaints(paint.lab, { ...filter, paintType, limit });
+    if (matches.length > 0) return matches;
   }
-  return null;
+  return [];
 }
 
 /**
  * Finds, for each paint of a palette, the nearest paint of the same type within `target`, which is
- * `{paintIds}` or `{brandId, lines}`; see getLinePaintIds for the preferred `lines`. Returns:
+ * `{paintIds}` or `{brandId, lines}`; see getLinePaintIds for the preferred `lines`, and
+ * separateReplacements for when the next nearest is used. Returns:
  * - `swaps`: `[{paint, replacement, deltaE, isRecommended, isReplacementShared}]`, where the last
  *   means that the converted palette would use `replacement` for another paint too;
  * - `keptPaints`: those already within `target`;
@@ -45,19 +48,27 @@ export function planPaletteConversion(entries, { catalog, matcher, target }) {
   const { isQualified, filters } = createTargetCriteria(catalog, target);
   const keptPaints = [];
   const unmatchedPaints = [];
-  const swaps = [];
+  const nearestSwaps = [];
   for (const paint of getPalettePaints(catalog, entries)) {
     if (isQualified(paint)) {
       keptPaints.push(paint);
       continue;
     }
-    const match = findReplacement(matcher, paint, filters);
+    const [match] = findMatches(matcher, paint, filters, 1);
     if (match) {
-      swaps.push({ paint, replacement: match.paint, deltaE: match.deltaE });
+      nearestSwaps.push({ paint, replacement: match.paint, deltaE: match.deltaE });
     } else {
       unmatchedPaints.push(paint);
     }
   }
+  const swaps = separateReplacements(nearestSwaps, {
+    entries,
+    keptPaints,
+    findAlternatives: paint =>
+      findMatches(matcher, paint, filters, ALTERNATIVE_LIMIT).filter(
+        match => match.deltaE <= MAX_RECOMMENDED_DELTA_E,
+      ),
+  });
   const useCounts = countBy([...keptPaints, ...swaps.map(swap => swap.replacement)], 'id');
   return {
     keptPaints,

@@ -1,21 +1,17 @@
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { useOverlays } from '../../components/overlays/useOverlays';
-import { PaintRow } from '../../components/PaintRow';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { SPACING } from '../../components/theme/scales';
 import { useCatalog } from '../../modules/app/useCatalog';
 import { useStoreState } from '../../modules/app/useStores';
 import { applyPaintSwaps, revertPaintSwaps } from '../../modules/projects/applyPaintSwaps';
-import { getPalettePaints } from '../../modules/projects/palettePaints';
-import { OwnedBadge } from '../shared/OwnedBadge';
-import { ConversionPreview } from './ConversionPreview';
+import { ConversionPlan } from './ConversionPlan';
 import { LineChips } from './LineChips';
-import { SwapRow } from './SwapRow';
 import { TargetChips } from './TargetChips';
 import { usePaletteConversion } from './usePaletteConversion';
 
@@ -26,7 +22,7 @@ export function ConvertPaletteScreen({ navigation, route }) {
   const editPalette = useStoreState('projects', state => state.editPalette);
   const catalog = useCatalog();
   const conversion = usePaletteConversion(projectId);
-  const { entries, plan, brand, lines, selectTarget, acceptedSwaps } = conversion;
+  const { entries, brand, lines, selectTarget, acceptedSwaps } = conversion;
 
   function applyConversion() {
     navigation.goBack();
@@ -66,52 +62,16 @@ export function ConvertPaletteScreen({ navigation, route }) {
           />
         )}
       </View>
-      <ConversionPreview paints={getPalettePaints(catalog, entries)} swaps={acceptedSwaps} />
-      {plan.swaps.length === 0 ? (
-        <Banner
-          message={t(
-            conversion.hasCandidates
-              ? 'projects.convert.nothingToSwap'
-              : 'projects.convert.emptyShelf',
-          )}
-        />
+      {conversion.hasCandidates ? (
+        <ConversionPlan conversion={conversion} />
       ) : (
-        <Section title={t('projects.convert.swaps')} footnote={t('projects.convert.swapsFootnote')}>
-          {plan.swaps.map(swap => (
-            <SwapRow
-              key={swap.paint.id}
-              swap={swap}
-              isAccepted={acceptedSwaps.includes(swap)}
-              onToggle={() => conversion.toggleSwap(swap)}
-            />
-          ))}
-        </Section>
+        <EmptyState
+          icon={LibraryBig}
+          title={t('projects.convert.emptyShelfTitle')}
+          message={t('projects.convert.emptyShelfMessage')}
+        />
       )}
-      <PaintSection
-        title={t('projects.convert.unmatched')}
-        footnote={t('projects.convert.unmatchedFootnote')}
-        paints={plan.unmatchedPaints}
-      />
-      <PaintSection
-        title={
-          brand
-            ? t('projects.convert.keptBrand', { brandName: brand.name })
-            : t('projects.convert.keptOwned')
-        }
-        paints={plan.keptPaints}
-      />
     </Screen>
-  );
-}
-
-function PaintSection({ paints, ...props }) {
-  if (paints.length === 0) return null;
-  return (
-    <Section {...props}>
-      {paints.map(paint => (
-        <PaintRow key={paint.id} paint={paint} badge={<OwnedBadge paintId={paint.id} />} />
-      ))}
-    </Section>
   );
 }
 

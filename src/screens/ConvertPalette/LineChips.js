@@ -6,7 +6,7 @@ import { useCatalog } from '../../modules/app/useCatalog';
 import { getBrandLines } from '../../modules/projects/brandLines';
 import { ChipField } from '../shared/projects/ChipField';
 
-/** Chooses the `lines` of a brand to prefer. None selected means its brush lines. */
+/** Chooses the `lines` of a brand to prefer. None selected means its core lines. */
 export function LineChips({ brandId, lines, onChange }) {
   const { t } = useTranslation();
   const catalog = useCatalog();
@@ -15,7 +15,7 @@ export function LineChips({ brandId, lines, onChange }) {
   return (
     <ChipField label={t('projects.convert.preferredLines')} role="group">
       <Chip
-        label={t('projects.convert.brushLines')}
+        label={t('projects.convert.mainLines')}
         isSelected={lines.length === 0}
         onPress={() => onChange([])}
       />

@@ -11,6 +11,8 @@ import { PhotoPager } from './PhotoPager';
 const PHOTO_ASPECT_RATIO = 4 / 3;
 const MAX_PHOTO_HEIGHT_FRACTION = 0.42;
 const PHOTO_WIDTH_FRACTION = 0.5;
+// From the top of the content to the bottom of the first line of the project's name.
+const NAME_BOTTOM_OFFSET = 40;
 
 /**
  * Arranges a project's photos and its scrolling `children`: the photos scroll away above them, or
@@ -21,6 +23,7 @@ export function DetailLayout({ project, photos, groups, scrollRef, children }) {
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
   const [isPhotoScrolledAway, setIsPhotoScrolledAway] = useState(false);
+  const [isNameScrolledAway, setIsNameScrolledAway] = useState(false);
   const hasPhotos = photos.length > 0;
   const isSideBySide = hasPhotos && isTablet && width > height;
   const headerHeight = insets.top + TOUCH_TARGET_SIZE + 2 * SPACING.sm;
@@ -35,7 +38,10 @@ export function DetailLayout({ project, photos, groups, scrollRef, children }) {
   const pager = hasPhotos && <PhotoPager photos={photos} groups={groups} frame={frame} />;
 
   function handleScroll({ nativeEvent }) {
-    setIsPhotoScrolledAway(nativeEvent.contentOffset.y > frame.height - headerHeight);
+    const contentTop = hasPhotos ? frame.height - headerHeight : 0;
+    const hiddenContentHeight = nativeEvent.contentOffset.y - contentTop;
+    setIsPhotoScrolledAway(hiddenContentHeight > 0);
+    setIsNameScrolledAway(hiddenContentHeight > NAME_BOTTOM_OFFSET);
   }
 
   return (
@@ -43,7 +49,7 @@ export function DetailLayout({ project, photos, groups, scrollRef, children }) {
       <DetailHeader
         project={project}
         isOverPhoto={isSideBySide || (hasPhotos && !isPhotoScrolledAway)}
-        hasTitle={!isSideBySide && isPhotoScrolledAway}
+        hasTitle={!isSideBySide && isNameScrolledAway}
         width={isSideBySide ? frame.width : '100%'}
       />
       <View style={styles.panes}>

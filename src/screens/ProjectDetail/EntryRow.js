@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PaintTags } from '../../components/PaintTags';
 import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import { createUseStyles } from '../../components/theme/createUseStyles';
@@ -15,25 +14,24 @@ import { OwnedBadge } from '../shared/OwnedBadge';
 import { createMoveActions } from '../shared/projects/createMoveActions';
 import { DragHandle } from '../shared/projects/SortableList';
 import { MixtureBadge, MixtureParts } from './MixtureDetails';
+import { NumberBadge } from './NumberBadge';
+import { PaintSource } from './PaintSource';
 import { useEntryActions } from './useEntryActions';
 
-const MAX_DETAIL_COUNT = 2;
-
-export function EntryRow({ entry, index, entryCount, onMove }) {
+/** `pinNumber` is set for an entry that has a pin but no model part to number it. */
+export function EntryRow({ entry, pinNumber, index, entryCount, onMove }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const catalog = useCatalog();
   const isNarrow = useIsNarrow();
   const showEntryActions = useEntryActions(entry);
+  const isSortable = entryCount > 1;
   const color = resolveEntryColor(catalog, entry);
   const name = entry.mixture ? t('projects.palette.mixture') : color.name;
-  const details = [
+  const details = joinDetails(
     entry.label,
     entry.deltaE !== null && t('projects.palette.deltaE', { value: formatDeltaE(entry.deltaE) }),
-    color.brandName,
-    color.line,
-  ].filter(Boolean);
-
+  );
   const badge = entry.mixture ? (
     <MixtureBadge components={entry.mixture.components} />
   ) : (
@@ -51,25 +49,36 @@ export function EntryRow({ entry, index, entryCount, onMove }) {
 
   return (
     <View style={styles.row}>
-      <Touchable feedback="highlight" onPress={handlePress} style={styles.main}>
-        <Swatch paint={color} sampleHex={entry.sample?.hex} size={38} width={44} />
+      <Touchable
+        feedback="highlight"
+        onPress={handlePress}
+        style={[styles.main, !isSortable && styles.noHandle]}
+      >
+        <Swatch paint={color} sampleHex={entry.sample?.hex} size={44} />
         <View style={styles.labels}>
-          <Text variant="bodyStrong">{name}</Text>
-          {details.length > 0 && (
-            <Text variant="caption" color="textMuted">
-              {joinDetails(...details.slice(0, MAX_DETAIL_COUNT))}
+          <View style={styles.title}>
+            {pinNumber !== undefined && (
+              <NumberBadge
+                number={pinNumber}
+                role="img"
+                aria-label={t('projects.palette.pin', { number: pinNumber })}
+              />
+            )}
+            <Text variant="bodyStrong" style={styles.name}>
+              {name}
             </Text>
-          )}
+            {!isNarrow && badge}
+          </View>
+          {details !== '' && <Text variant="captionMedium">{details}</Text>}
           {entry.mixture ? (
             <MixtureParts components={entry.mixture.components} />
           ) : (
-            <PaintTags paint={color} />
+            <PaintSource paint={color} />
           )}
           {isNarrow && badge}
         </View>
-        {!isNarrow && badge}
       </Touchable>
-      <DragHandle />
+      {isSortable && <DragHandle />}
     </View>
   );
 }
@@ -85,4 +94,7 @@ const useStyles = createUseStyles(colors => ({
     paddingVertical: 6,
   },
   labels: { flex: 1 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flex: 1 },
+  noHandle: { paddingRight: SPACING.lg },
 }));

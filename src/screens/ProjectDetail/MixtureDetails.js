@@ -1,22 +1,30 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useCatalog } from '../../modules/app/useCatalog';
 import { useStoreState } from '../../modules/app/useStores';
 import { resolvePaintReference } from '../../modules/catalog/paintReference';
 import { getOwnedQuantity } from '../../modules/inventory/inventorySelectors';
+import { PaintSource } from './PaintSource';
 
-/** One line per paint of a mixture, with its number of parts. */
+/** Each paint of a mixture, with its number of parts. */
 export function MixtureParts({ components }) {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  return components.map(component => (
-    <Text key={component.paintId} variant="caption" color="textMuted">
-      <Text variant="captionStrong">
-        {t('projects.palette.partCount', { count: component.partCount })}
-      </Text>{' '}
-      {resolvePaintReference(catalog, component).name}
-    </Text>
-  ));
+  return components.map(component => {
+    const paint = resolvePaintReference(catalog, component);
+    return (
+      <View key={component.paintId} style={styles.component}>
+        <Text variant="caption">
+          <Text variant="captionStrong">
+            {t('projects.palette.partCount', { count: component.partCount })}
+          </Text>{' '}
+          {paint.name}
+        </Text>
+        <PaintSource paint={paint} />
+      </View>
+    );
+  });
 }
 
 /** A mixture counts as owned when all of its paints are. */
@@ -31,3 +39,5 @@ export function MixtureBadge({ components }) {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ component: { paddingVertical: 2 } });

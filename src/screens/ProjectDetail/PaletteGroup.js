@@ -1,27 +1,28 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { createUseStyles } from '../../components/theme/createUseStyles';
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../components/theme/scales';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../components/theme/scales';
 import { Touchable } from '../../components/Touchable';
 import { useStoreState } from '../../modules/app/useStores';
 import { moveEntry } from '../../modules/projects/paletteEdits';
 import { PaletteStrip } from '../shared/projects/PaletteStrip';
 import { SortableList } from '../shared/projects/SortableList';
 import { EntryRow } from './EntryRow';
+import { NumberBadge } from './NumberBadge';
 import { useModelPartActions } from './useModelPartActions';
+import { usePaintAddition } from './usePaintAddition';
 
 /** The card of one model part, or of the entries that have none. */
-export function PaletteGroup({ projectId, group, modelPartCount, scrollRef }) {
+export function PaletteGroup({ projectId, group, modelPartCount, pinNumbers, scrollRef }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const editPalette = useStoreState('projects', state => state.editPalette);
-  const { addPaint, showModelPartActions } = useModelPartActions(projectId);
+  const addPaint = usePaintAddition(projectId);
+  const showModelPartActions = useModelPartActions(projectId);
   const { modelPart, number, entries } = group;
   const title =
     modelPart || t(modelPartCount > 0 ? 'projects.palette.otherPaints' : 'projects.palette.paints');
@@ -38,13 +39,7 @@ export function PaletteGroup({ projectId, group, modelPartCount, scrollRef }) {
           onPress={() => showModelPartActions(group, { title, modelPartCount })}
           style={styles.title}
         >
-          {number !== null && (
-            <View style={styles.number}>
-              <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.3}>
-                {number}
-              </Text>
-            </View>
-          )}
+          {number !== null && <NumberBadge number={number} />}
           <Text variant="heading" style={styles.titleText}>
             {title}
           </Text>
@@ -63,14 +58,20 @@ export function PaletteGroup({ projectId, group, modelPartCount, scrollRef }) {
         scrollRef={scrollRef}
         onMove={handleMove}
         renderRecord={(entry, index) => (
-          <EntryRow entry={entry} index={index} entryCount={entries.length} onMove={handleMove} />
+          <EntryRow
+            entry={entry}
+            pinNumber={number === null ? pinNumbers.get(entry.id) : undefined}
+            index={index}
+            entryCount={entries.length}
+            onMove={handleMove}
+          />
         )}
       />
     </Card>
   );
 }
 
-const useStyles = createUseStyles(colors => ({
+const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingTop: 2, paddingBottom: SPACING.sm },
   header: {
     flexDirection: 'row',
@@ -86,14 +87,5 @@ const useStyles = createUseStyles(colors => ({
     gap: SPACING.sm,
   },
   titleText: { flexShrink: 1, paddingVertical: SPACING.sm },
-  number: {
-    minWidth: 22,
-    minHeight: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.primary,
-  },
   strip: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
-}));
+});

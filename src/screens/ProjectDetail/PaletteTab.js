@@ -9,10 +9,11 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { SPACING } from '../../components/theme/scales';
 import { useIsTablet } from '../../components/theme/useIsTablet';
+import { getPinNumbers } from '../../modules/projects/paletteGroups';
 import { SwatchFan } from '../shared/projects/SwatchFan';
 import { PaletteGroup } from './PaletteGroup';
 import { ShoppingButton } from './ShoppingButton';
-import { useModelPartActions } from './useModelPartActions';
+import { usePaintAddition } from './usePaintAddition';
 import { usePhotoActions } from './usePhotoActions';
 import { usePickerNavigation } from './usePickerNavigation';
 
@@ -24,7 +25,7 @@ export function PaletteTab({ projectId, groups, photos, unownedPaints, scrollRef
   const hasTwoColumns = useIsTablet() && (width < height || photos.length === 0);
   const openInPicker = usePickerNavigation();
   const { addPhotoFrom } = usePhotoActions(projectId);
-  const { addPaint } = useModelPartActions(projectId);
+  const addPaint = usePaintAddition(projectId);
 
   async function pickFromPhoto() {
     const photo = photos[0] ?? (await addPhotoFrom());
@@ -57,6 +58,7 @@ export function PaletteTab({ projectId, groups, photos, unownedPaints, scrollRef
   }
 
   const modelPartCount = groups.filter(group => group.number !== null).length;
+  const pinNumbers = getPinNumbers(groups);
   return (
     <>
       <View style={styles.groups}>
@@ -66,6 +68,7 @@ export function PaletteTab({ projectId, groups, photos, unownedPaints, scrollRef
               projectId={projectId}
               group={group}
               modelPartCount={modelPartCount}
+              pinNumbers={pinNumbers}
               scrollRef={scrollRef}
             />
           </View>
@@ -79,6 +82,7 @@ export function PaletteTab({ projectId, groups, photos, unownedPaints, scrollRef
           icon={ArrowLeftRight}
           variant="secondary"
           onPress={() => navigation.navigate('ConvertPalette', { projectId })}
+          style={styles.fill}
         />
       </ButtonRow>
     </>
@@ -88,5 +92,6 @@ export function PaletteTab({ projectId, groups, photos, unownedPaints, scrollRef
 const styles = StyleSheet.create({
   groups: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.md / 2 },
   cell: { width: '100%', padding: SPACING.md / 2 },
+  fill: { flexGrow: 1 },
   halfCell: { width: '50%' },
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
   KHORNE_RED,
   LEADBELCHER,
@@ -29,6 +29,20 @@ async function renderPalette() {
   return { ...context, readEntries, user: await renderProject(context) };
 }
 
+function createPinnedDraft({ photos }) {
+  return {
+    paint: WHITE_SCAR,
+    sample: WHITE_SCAR,
+    photoId: photos[0].id,
+    samplePoint: { x: 0.5, y: 0.5 },
+  };
+}
+
+async function selectPaint(user, { name }) {
+  await user.paste(await screen.findByRole('searchbox'), name);
+  await pressButton(user, new RegExp(name));
+}
+
 test('each entry shows whether its paint is owned', async () => {
   await renderPalette();
 
@@ -50,8 +64,7 @@ test('one tap puts the unowned paints on the shopping list', async () => {
 test('a paint found by search joins the model part with a suggested label', async () => {
   const { user, readEntries } = await renderPalette();
   await pressButton(user, 'Add paint to Armour');
-  await user.paste(screen.getByRole('searchbox'), 'leadbelcher');
-  await pressButton(user, /Leadbelcher/);
+  await selectPaint(user, LEADBELCHER);
   await user.press(await screen.findByRole('radio', { name: 'highlight' }));
 
   await pressButton(user, 'Add to palette');
@@ -126,4 +139,88 @@ test('a mixture lists the parts of each paint', async () => {
 
   expect(screen.getByText('2 parts Macragge Blue')).toBeOnTheScreen();
   expect(screen.getByText('1 part White Scar')).toBeOnTheScreen();
+});
+
+test('an entry shows the brand, line and SKU of its paint', async () => {
+  await renderPalette();
+
+  expect(screen.getByRole('button', { name: /Mephiston Red/ })).toHaveTextContent(
+    /Citadel · Base · 21-03/,
+  );
+});
+
+test('a pinned entry without a model part shows the number of its pin', async () => {
+  const context = await createProjectContext({ photoCount: 1, drafts: DRAFTS });
+  context.stores.projects.getState().addEntries(context.project.id, [createPinnedDraft(context)]);
+
+  await renderProject(context);
+
+  expect(
+    within(screen.getByRole('button', { name: /White Scar/ })).getByLabelText('Pin 3'),
+  ).toHaveTextContent('3');
+});
+
+test('continuing reopens the search and keeps the model part', async () => {
+  const { user, readEntries } = await renderPalette();
+  await pressButton(user, 'Add paint');
+  await selectPaint(user, LEADBELCHER);
+  await user.press(await screen.findByRole('radio', { name: 'Weapon' }));
+
+  await pressButton(user, 'Add and search for the next');
+  await selectPaint(user, WHITE_SCAR);
+  await pressButton(user, 'Add to palette');
+
+  expect((await readEntries()).slice(DRAFTS.length)).toMatchObject([
+    { paintId: LEADBELCHER.id, modelPart: 'Weapon' },
+    { paintId: WHITE_SCAR.id, modelPart: 'Weapon' },
+  ]);
+});
+
+test('a label typed for one entry is offered for the others', async () => {
+  const drafts = [{ paint: MEPHISTON_RED, label: 'drybrush' }, { paint: NULN_OIL }];
+  const user = await renderProject(await createProjectContext({ drafts }));
+  await pressButton(user, /Nuln Oil/);
+
+  await pressButton(user, 'Edit label and model part');
+
+  expect(await screen.findByRole('radio', { name: 'drybrush' })).toBeOnTheScreen();
+});
+
+test('a paint is marked as owned from its entry', async () => {
+  const { user } = await renderPalette();
+  await pressButton(user, /Macragge Blue/);
+
+  await pressButton(user, 'I already own it');
+
+  expect(await screen.findByRole('button', { name: /Macragge Blue/ })).toHaveTextContent(
+    /owned ×1/,
+  );
+});
+
+test('swap candidates can be limited to the brand of the entry', async () => {
+  const { user } = await renderPalette();
+  await pressButton(user, /Mephiston Red/);
+  await pressButton(user, 'Swap paint');
+
+  await user.press(await screen.findByRole('radio', { name: 'Same brand' }));
+
+  expect(screen.getByRole('button', { name: /Khorne Red/ })).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: /Vallejo/ })).toEqual([]);
+});
+
+test('Undo restores an entry without a pin if its photo was deleted meanwhile', async () => {
+  const context = await createProjectContext({ photoCount: 1 });
+  context.stores.projects.getState().addEntries(context.project.id, [createPinnedDraft(context)]);
+  const user = await renderProject(context);
+  await pressButton(user, /White Scar/);
+  await pressButton(user, 'Remove from palette');
+  await user.press(await screen.findByRole('tab', { name: 'Photos' }));
+  await pressButton(user, 'Delete photo 1');
+  await pressButton(user, 'Delete');
+
+  await pressButton(user, 'Undo');
+
+  expect((await readStoredState(context.services, 'projects')).entries).toMatchObject([
+    { paintId: WHITE_SCAR.id, photoId: null, samplePoint: null },
+  ]);
 });

@@ -70,7 +70,7 @@ export function PhotosTab({ projectId, photos }) {
               aria-label={t('projects.photos.open', { number: index + 1 })}
               onPress={() => openInPicker(photo)}
             >
-              <PhotoImage photo={photo} style={styles.thumbnail} />
+              <PhotoImage photo={photo} isCompact style={styles.thumbnail} />
             </Touchable>
             <Touchable
               aria-label={t('projects.photos.delete', { number: index + 1 })}

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { createProjectContext, listPhotoFiles } from '../../../test/fixtures/projects';
 import { pressButton, renderProject } from '../../../test/projectSteps';
+import { getPhotoDirectory } from '../../modules/projects/photoFiles';
 import { MAX_PHOTO_COUNT } from '../../modules/projects/projectPhoto';
 
 async function renderPhotos(photoCount) {
@@ -52,7 +53,7 @@ test('the photo limit replaces the add buttons', async () => {
 test('a photo that fails to load is marked as missing', async () => {
   await renderPhotos(1);
 
-  fireEvent(screen.UNSAFE_getAllByType(Image).at(-1), 'error');
+  screen.UNSAFE_getAllByType(Image).forEach(image => fireEvent(image, 'error'));
 
   expect(screen.getByText('Photo file missing')).toBeOnTheScreen();
 });
@@ -64,4 +65,14 @@ test('a confirmed deletion removes the photo file', async () => {
   await pressButton(user, 'Delete');
 
   await waitFor(async () => expect(await listPhotoFiles(files)).toEqual([]));
+});
+
+test('tapping a photo whose file is missing explains it and stays in the project', async () => {
+  const { user, files } = await renderPhotos(1);
+  await files.remove(getPhotoDirectory(files));
+
+  await user.press(screen.getAllByRole('button', { name: 'Pick colours from photo 1' })[0]);
+
+  expect(await screen.findByText(/file is missing/)).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Photos' })).toBeSelected();
 });

@@ -26,13 +26,15 @@ export function SwapCandidates({ entry, onSelect }) {
   const favouriteBrandIds = useStoreState('settings', state => state.favouriteBrandIds);
   const ownedPaintIds = useStoreState('inventory', getOwnedPaintIds);
   const [scope, setScope] = useState('favourites');
+  const color = resolveEntryColor(catalog, entry);
   const filters = {
     favourites: { brandIds: favouriteBrandIds, includeCustom: true },
+    ...(!entry.mixture && { sameBrand: { brandIds: [color.brandId] } }),
     owned: { paintIds: ownedPaintIds },
     all: {},
   };
   const matches = findSwapCandidates(entry, { catalog, matcher, filter: filters[scope] });
-  const targetColor = entry.sample ?? resolveEntryColor(catalog, entry);
+  const targetColor = entry.sample ?? color;
 
   async function searchPaint() {
     const paint = await selectPaint({ title: t('projects.swap.search') });

@@ -1,75 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Info from 'lucide-react-native/icons/info';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../components/overlays/useOverlays';
 import { useCatalog } from '../../modules/app/useCatalog';
-import { useStoreState } from '../../modules/app/useStores';
+import { useStores } from '../../modules/app/useStores';
 import { resolvePaintReference } from '../../modules/catalog/paintReference';
-import { revertPaintSwaps } from '../../modules/projects/applyPaintSwaps';
-import { removeEntry, restoreEntry, updateEntryFields } from '../../modules/projects/paletteEdits';
+import { getOwnedQuantity } from '../../modules/inventory/inventorySelectors';
 import { getEntryPaintReferences } from '../../modules/projects/paletteEntry';
-import { swapEntryPaint } from '../../modules/projects/swapEntryPaint';
-import { joinDetails } from '../../utils/joinDetails';
-import { EntryForm } from './EntryForm';
-import { SwapCandidates } from './SwapCandidates';
+import { purchasePaint, revertPurchase } from '../../modules/shopping/purchasePaint';
+import { useEntryEdits } from './useEntryEdits';
 
 /** Returns `showEntryActions({name, moveActions})`, which shows the menu of a palette entry. */
 export function useEntryActions(entry) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const catalog = useCatalog();
-  const editPalette = useStoreState('projects', state => state.editPalette);
-  const { showActionSheet, showSheet, showToast } = useOverlays();
+  const stores = useStores();
+  const { editFields, swapPaint, removeFromPalette } = useEntryEdits(entry);
+  const { showActionSheet, showToast } = useOverlays();
 
-  function editWithUndo({ message, edit, revert }) {
-    editPalette(entry.projectId, edit);
+  function markAsOwned(paint) {
+    const purchase = purchasePaint(stores, paint);
     showToast({
-      message,
+      message: t('results.actions.addedToInventory', { name: paint.name }),
       actionLabel: t('common.undo'),
-      onAction: () => editPalette(entry.projectId, revert),
+      onAction: () => revertPurchase(stores, purchase),
     });
   }
 
-  async function editFields(title) {
-    const fields = await showSheet({
-      title,
-      renderContent: close => (
-        <EntryForm
-          projectId={entry.projectId}
-          initialFields={{ label: entry.label, modelPart: entry.modelPart }}
-          submitLabel={t('common.save')}
-          onSubmit={close}
-        />
-      ),
-    });
-    if (fields)
-      editPalette(entry.projectId, entries => updateEntryFields(entries, entry.id, fields));
-  }
-
-  async function swapPaint() {
-    const paint = await showSheet({
-      title: t('projects.swap.title'),
-      isFullHeight: true,
-      renderContent: close => <SwapCandidates entry={entry} onSelect={close} />,
-    });
-    if (!paint) return;
-    editWithUndo({
-      message: t('projects.swap.swapped', { name: paint.name }),
-      edit: entries =>
-        entries.map(other => (other.id === entry.id ? swapEntryPaint(other, paint) : other)),
-      revert: entries => revertPaintSwaps(entries, [entry]),
-    });
-  }
-
-  function remove(name) {
-    editWithUndo({
-      message: t('projects.palette.removed', { name }),
-      edit: entries => removeEntry(entries, entry.id),
-      revert: entries => restoreEntry(entries, entry),
-    });
+  function createOwnershipAction() {
+    const paint = catalog.getPaintById(entry.paintId);
+    if (!paint || getOwnedQuantity(stores.inventory.getState(), paint.id) > 0) return null;
+    return {
+      label: t('projects.palette.markOwned'),
+      icon: LibraryBig,
+      onPress: () => markAsOwned(paint),
+    };
   }
 
   function createDetailsAction(reference) {
@@ -77,7 +47,6 @@ export function useEntryActions(entry) {
     return (
       !paint.isMissing && {
         label: entry.mixture ? paint.name : t('projects.palette.paintDetails'),
-        description: joinDetails(paint.brandName, paint.line, paint.sku),
         icon: Info,
         onPress: () => navigation.push('PaintDetail', { paintId: paint.id }),
       }
@@ -89,6 +58,7 @@ export function useEntryActions(entry) {
       title: name,
       actions: [
         ...getEntryPaintReferences(entry).map(createDetailsAction),
+        !entry.mixture && createOwnershipAction(),
         { label: t('projects.palette.editEntry'), icon: Tag, onPress: () => editFields(name) },
         { label: t('projects.swap.title'), icon: ArrowLeftRight, onPress: swapPaint },
         ...moveActions,
@@ -96,7 +66,7 @@ export function useEntryActions(entry) {
           label: t('projects.palette.remove'),
           icon: Trash,
           isDestructive: true,
-          onPress: () => remove(name),
+          onPress: () => removeFromPalette(name),
         },
       ],
     });

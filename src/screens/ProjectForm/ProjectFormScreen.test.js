@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createProjectContext } from '../../../test/fixtures/projects';
 import { pressButton, readStoredState, renderProject } from '../../../test/projectSteps';
 import { renderApp } from '../../../test/renderApp';
@@ -61,6 +62,18 @@ test('Back with unsaved changes leaves after Discard and stores nothing', async 
 
   expect(await screen.findByRole('heading', { name: 'No active projects' })).toBeOnTheScreen();
   expect((await readStoredState(services, 'projects')).projects).toEqual([]);
+});
+
+test('the hardware back button with unsaved changes asks first', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { user } = await renderNewProjectForm();
+  await user.paste(screen.getByLabelText('Name'), 'Knight');
+  const [, dispatchBackAction] = addEventListener.mock.calls[0];
+
+  await act(async () => dispatchBackAction());
+  await pressButton(user, 'Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Knight');
 });
 
 test('Cancel without changes leaves without a question', async () => {

@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import uniqBy from 'lodash/uniqBy';
 import { useTranslation } from 'react-i18next';
 import { useStoreState } from '../../../modules/app/useStores';
@@ -8,10 +9,14 @@ import { SuggestionField } from './SuggestionField';
 const LABEL_KEYS = ['base', 'shade', 'layer', 'highlight'];
 const MODEL_PART_KEYS = ['armour', 'cloth', 'skin', 'metal', 'leather', 'weapon', 'basing'];
 
-/** The `label` and `modelPart` fields of a form. The project's own model parts are offered first. */
+/** The `label` and `modelPart` fields of a form. Both offer the project's own values too. */
 export function EntryFields({ control, projectId, hasLabelField = true }) {
   const { t } = useTranslation();
   const entries = useStoreState('projects', state => getProjectEntries(state, projectId));
+  const labels = union(
+    LABEL_KEYS.map(key => t(`projects.entry.labels.${key}`)),
+    entries.map(entry => entry.label),
+  );
   const modelParts = uniqBy(
     [
       ...entries.map(entry => entry.modelPart),
@@ -27,7 +32,7 @@ export function EntryFields({ control, projectId, hasLabelField = true }) {
           control={control}
           name="label"
           label={t('projects.entry.label')}
-          suggestions={LABEL_KEYS.map(key => t(`projects.entry.labels.${key}`))}
+          suggestions={labels}
         />
       )}
       <SuggestionField

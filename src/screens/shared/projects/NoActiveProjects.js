@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { SPACING } from '../../../components/theme/scales';
 import { SwatchFan } from './SwatchFan';
 
 export function NoActiveProjects({ isWholeScreen = true }) {
@@ -10,7 +12,8 @@ export function NoActiveProjects({ isWholeScreen = true }) {
   const navigation = useNavigation();
   return (
     <EmptyState
-      illustration={isWholeScreen && <SwatchFan />}
+      illustration={<SwatchFan scale={isWholeScreen ? 1 : 0.5} />}
+      style={!isWholeScreen && styles.compact}
       title={t('projects.list.emptyTitle')}
       message={t('projects.list.emptyMessage')}
     >
@@ -23,3 +26,5 @@ export function NoActiveProjects({ isWholeScreen = true }) {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ compact: { gap: SPACING.sm, paddingVertical: SPACING.lg } });

@@ -52,6 +52,8 @@ export function SuggestionField({ control, name, label, suggestions }) {
             label={t(`projects.entry.custom.${name}`)}
             maxLength={MAX_ENTRY_TEXT_LENGTH}
             autoFocus
+            selectTextOnFocus
+            autoCapitalize={name === 'label' ? 'none' : 'sentences'}
             enterKeyHint="done"
           />
         </View>

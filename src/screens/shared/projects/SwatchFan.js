@@ -9,10 +9,10 @@ const CARDS = [
 ];
 
 /** The drawing of the empty project states: a fan of paint swatch cards. */
-export function SwatchFan() {
+export function SwatchFan({ scale = 1 }) {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={176} height={124} viewBox="0 0 176 124">
+    <Svg aria-hidden width={176 * scale} height={124 * scale} viewBox="0 0 176 124">
       {CARDS.map(({ angle, hexes }) => (
         <G key={angle} transform={`rotate(${angle} 88 102)`}>
           <Rect

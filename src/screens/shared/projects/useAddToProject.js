@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../../components/overlays/useOverlays';
 import { useServices } from '../../../modules/app/useServices';
 import { useStores } from '../../../modules/app/useStores';
+import { containsDrafts } from '../../../modules/projects/containsDrafts';
 import { MAX_PHOTO_COUNT } from '../../../modules/projects/projectPhoto';
 import { getPhoto, getProject } from '../../../modules/projects/projectSelectors';
 import { saveToProject } from '../../../modules/projects/saveToProject';
@@ -11,7 +12,7 @@ import { AddToProjectForm } from './AddToProjectForm';
 /**
  * Returns `addToProject({entries, photo})`, which resolves with true once the entries are saved.
  * `entries` are drafts for createEntryRecord, and `photo` is the `source` of saveToProject. Entries
- * from a project's own photo are saved without a question.
+ * from a project's own photo are saved without a question, and only once however often it is tapped.
  */
 export function useAddToProject() {
   const { t } = useTranslation();
@@ -20,26 +21,30 @@ export function useAddToProject() {
   const { files } = useServices();
   const { showSheet, showToast } = useOverlays();
 
-  async function saveEntries(project, entries, photo) {
-    const { isPhotoSkipped } = await saveToProject({ stores, files }, project, entries, photo);
+  function showProjectToast(project, messageKey) {
     showToast({
-      message: isPhotoSkipped
-        ? t('projects.addToProject.addedWithoutPhoto', {
-            name: project.name,
-            limit: MAX_PHOTO_COUNT,
-          })
-        : t('projects.addToProject.added', { name: project.name }),
+      message: t(`projects.addToProject.${messageKey}`, {
+        name: project.name,
+        limit: MAX_PHOTO_COUNT,
+      }),
       actionLabel: t('projects.addToProject.open'),
       onAction: () =>
         navigation.navigate('ProjectDetail', { projectId: project.id }, { pop: true }),
     });
   }
 
+  async function saveEntries(project, entries, photo) {
+    const { isPhotoSkipped } = await saveToProject({ stores, files }, project, entries, photo);
+    showProjectToast(project, isPhotoSkipped ? 'addedWithoutPhoto' : 'added');
+  }
+
   return async function addToProject({ entries, photo = null }) {
     const state = stores.projects.getState();
     const sourcePhoto = getPhoto(state, photo?.photoId);
     if (sourcePhoto) {
-      await saveEntries(getProject(state, sourcePhoto.projectId), entries, photo);
+      const project = getProject(state, sourcePhoto.projectId);
+      if (containsDrafts(state, sourcePhoto, entries)) showProjectToast(project, 'alreadyAdded');
+      else await saveEntries(project, entries, photo);
       return true;
     }
     const isSaved = await showSheet({

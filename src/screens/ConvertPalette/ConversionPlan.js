@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { PaintRow } from '../../components/PaintRow';
+import { Section } from '../../components/Section';
+import { useCatalog } from '../../modules/app/useCatalog';
+import { getPalettePaints } from '../../modules/projects/palettePaints';
+import { OwnedBadge } from '../shared/OwnedBadge';
+import { ConversionPreview } from './ConversionPreview';
+import { SwapRow } from './SwapRow';
+
+/** The preview, the swaps and the unchanged paints of a usePaletteConversion result. */
+export function ConversionPlan({ conversion }) {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const { entries, plan, brand, acceptedSwaps, toggleSwap } = conversion;
+  return (
+    <>
+      <ConversionPreview paints={getPalettePaints(catalog, entries)} swaps={acceptedSwaps} />
+      {plan.swaps.length === 0 ? (
+        <Banner message={t('projects.convert.nothingToSwap')} />
+      ) : (
+        <Section title={t('projects.convert.swaps')} footnote={t('projects.convert.swapsFootnote')}>
+          {plan.swaps.map(swap => (
+            <SwapRow
+              key={swap.paint.id}
+              swap={swap}
+              isAccepted={acceptedSwaps.includes(swap)}
+              onToggle={() => toggleSwap(swap)}
+            />
+          ))}
+        </Section>
+      )}
+      <PaintSection
+        title={t('projects.convert.unmatched')}
+        footnote={t('projects.convert.unmatchedFootnote')}
+        paints={plan.unmatchedPaints}
+      />
+      <PaintSection
+        title={
+          brand
+            ? t('projects.convert.keptBrand', { brandName: brand.name })
+            : t('projects.convert.keptOwned')
+        }
+        paints={plan.keptPaints}
+      />
+    </>
+  );
+}
+
+function PaintSection({ paints, ...props }) {
+  if (paints.length === 0) return null;
+  return (
+    <Section {...props}>
+      {paints.map(paint => (
+        <PaintRow key={paint.id} paint={paint} badge={<OwnedBadge paintId={paint.id} />} />
+      ))}
+    </Section>
+  );
+}
