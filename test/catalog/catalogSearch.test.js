@@ -20,6 +20,11 @@ test.each([
   ['wp3118p', { name: 'Pure Red' }],
   ['tamiya xf 1', { sku: 'XF-1' }],
   ['monument mpa-002', { name: 'Coal Black' }],
+  ['abbadon black', { id: 'gw:21-25' }],
+  ['mefiston red', { id: 'gw:21-03' }],
+  ['null oil 18 ml', { id: 'gw:24-14' }],
+  ['vmc black', { sku: '70.950' }],
+  ['vallejo blanco hueso', { sku: '72.034' }],
 ])('the first hit for %j is %j', (text, expected) => {
   const [firstHit] = catalog.searchPaints(text, { limit: 1, favouriteBrandIds: MAIN_BRAND_IDS });
 

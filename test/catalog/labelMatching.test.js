@@ -1,10 +1,12 @@
 import fc from 'fast-check';
+import { MAIN_BRAND_IDS } from '../../scripts/catalog/brandTable';
 import { matchLabelText } from '../../src/modules/scanning/matchLabelText';
+import { normalizeText } from '../../src/utils/text/normalizeText';
 import { createLabelText } from '../fixtures/createLabelText';
+import { POT_LABELS } from '../fixtures/potLabels';
 import { PROPERTY_OPTIONS } from '../propertyOptions';
 import { loadFullCatalog } from './loadFullCatalog';
 
-const MAIN_BRAND_IDS = ['citadel', 'vallejo', 'army-painter', 'ak-interactive'];
 const MISREAD_CHARACTERS = [...'abcdefghijklmnopqrstuvwxyz0123456789'];
 const NOISE_TEXT = '17 ml 0.57 fl.oz.\nAcrylic colour\nColor acrílico\nShake well\nMade in Spain';
 
@@ -69,4 +71,11 @@ test.each([
   ['CITADEL BASE MEPHIST0N RED', { brandId: 'citadel', line: 'Base', name: 'Mephiston Red' }],
 ])('"%s" puts the right paint first', (text, expectedPaint) => {
   expect(matchLabelText(catalog, text)[0].paint).toMatchObject(expectedPaint);
+});
+
+test.each(POT_LABELS)('the pot label %j puts its paint first', (text, brandId, nameOrSku) => {
+  const [{ paint }] = matchLabelText(catalog, text);
+
+  expect(paint.brandId).toBe(brandId);
+  expect([paint.name, paint.sku].map(normalizeText)).toContain(normalizeText(nameOrSku));
 });

@@ -1,5 +1,6 @@
+import uniq from 'lodash/uniq';
 import { SPELLING_VARIANTS } from '../../utils/text/spellingVariants';
-import { tokenizeText } from '../../utils/text/tokenizeText';
+import { SEARCH_SYNONYMS } from './searchSynonyms';
 
 const MAX_WORD_COUNT = 12;
 const MAX_WORD_LENGTH = 40;
@@ -11,18 +12,21 @@ export const WORD_SEPARATORS = [..." .,/&'`´‘’-"];
 const OPTIONAL_SEPARATORS = `[${WORD_SEPARATORS.join('')}]*`;
 const PUNCTUATION = '[^a-z0-9|\\n]*';
 
-/** Returns `word` and the regional spellings that it begins: "colou" also stands for "color". */
-function getSpellings(word) {
+/** Returns the regional spellings that `word` begins: "colou" also stands for "color". */
+function findRegionalSpellings(word) {
   const variants = SPELLING_VARIANTS.find(
     group =>
       word.length >= MIN_VARIANT_PREFIX_LENGTH && group.some(variant => variant.startsWith(word)),
   );
-  return [...new Set([word, ...(variants ?? [])])];
+  return variants ?? [];
 }
 
-function createWordSource(word) {
-  const spellings = getSpellings(word).map(spelling => [...spelling].join(OPTIONAL_SEPARATORS));
-  return `${/^\d/.test(word) ? '0*' : ''}(?:${spellings.join('|')})`;
+function createTerm(word, corrections) {
+  const synonyms = SEARCH_SYNONYMS.get(word) ?? [];
+  const spellings = uniq([word, ...findRegionalSpellings(word), ...synonyms, ...corrections]);
+  const alternatives = spellings.map(spelling => [...spelling].join(OPTIONAL_SEPARATORS));
+  const source = `${/^\d/.test(word) ? '0*' : ''}(?:${alternatives.join('|')})`;
+  return { word, spellings, source };
 }
 
 /** Returns the pattern source of what must precede `word`. */
@@ -38,36 +42,37 @@ function createBoundarySource(word, previousWord) {
   return previousWord ? `(?:\\b|${previousWord})` : '\\b';
 }
 
-function createExactPattern(words) {
+function createExactPattern(terms) {
   // The lookahead keeps the word "1" from counting twice in the code "11".
-  const wholeWords = [...new Set(words)].map(
-    word => createWordSource(word) + (/\d$/.test(word) ? '(?!\\d)' : ''),
+  const wholeWords = uniq(
+    terms.map(({ word, source }) => source + (/\d$/.test(word) ? '(?!\\d)' : '')),
   );
-  const field = `(?:${PUNCTUATION}(?:${wholeWords.join('|')})){1,${words.length}}${PUNCTUATION}`;
+  const field = `(?:${PUNCTUATION}(?:${wholeWords.join('|')})){1,${terms.length}}${PUNCTUATION}`;
   return new RegExp(`\\|${field}\\|`);
 }
 
 /**
- * Returns the patterns that test normalized index text against `text`, or null if it has no word.
+ * Returns the patterns that test normalized index text against `words`, or null if there is none.
+ * `findCorrections(word)` gives further spellings to accept.
  * - `wordSpellings`: per word, the strings of which a hit contains one, separators aside.
  * - `wordPatterns`: one per word; matches where a word or a code begins with it.
  * - `startPattern`: matches a name that begins with one of the words.
  * - `exactPattern`: matches a name, SKU or alias that consists of nothing but query words.
  */
-export function compileSearchQuery(text) {
-  const words = tokenizeText(text)
+export function compileSearchQuery(words, findCorrections = () => []) {
+  const terms = words
     .slice(0, MAX_WORD_COUNT)
-    .map(word => word.slice(0, MAX_WORD_LENGTH));
-  if (words.length === 0) {
+    .map(word => createTerm(word.slice(0, MAX_WORD_LENGTH), findCorrections(word)));
+  if (terms.length === 0) {
     return null;
   }
   return {
-    wordSpellings: words.map(getSpellings),
-    wordPatterns: words.map(
-      (word, index) =>
-        new RegExp(createBoundarySource(word, words[index - 1]) + createWordSource(word)),
+    wordSpellings: terms.map(term => term.spellings),
+    wordPatterns: terms.map(
+      ({ word, source }, index) =>
+        new RegExp(createBoundarySource(word, terms[index - 1]?.word) + source),
     ),
-    startPattern: new RegExp(`^(?:${words.map(createWordSource).join('|')})`),
-    exactPattern: createExactPattern(words),
+    startPattern: new RegExp(`^(?:${terms.map(term => term.source).join('|')})`),
+    exactPattern: createExactPattern(terms),
   };
 }

@@ -1,4 +1,7 @@
+import { tokenizeText } from '../../utils/text/tokenizeText';
 import { compileSearchQuery } from './compileSearchQuery';
+import { findSimilarWords } from './findSimilarWords';
+import { isStopWord, removeNumericNoise } from './labelNoise';
 
 // A hit's rank is the sum of its penalties. Each penalty outweighs all the smaller ones together.
 const PENALTIES = {
@@ -26,7 +29,7 @@ function getNamePenalty(query, row, needsBrandAlias) {
 }
 
 /** Returns `[{paint, penalty}]` for the paints of `section` that match every word of `query`. */
-function findSectionHits(section, query, allowedIds) {
+function findSectionHits(section, query) {
   const unmatchedPatterns = query.wordPatterns.filter(pattern => !pattern.test(section.heading));
   const rowPatterns = unmatchedPatterns.filter(pattern => !pattern.test(section.brandAliases));
   const matchesText = text => rowPatterns.every(pattern => pattern.test(text));
@@ -38,7 +41,7 @@ function findSectionHits(section, query, allowedIds) {
   const hits = [];
   section.text.split('\n').forEach((row, index) => {
     const paint = section.paints[index];
-    if ((!allowedIds || allowedIds.has(paint.id)) && matchesText(row)) {
+    if (matchesText(row)) {
       const penalty =
         (query.exactPattern.test(row) ? 0 : PENALTIES.inexact) +
         (paint.discontinued ? PENALTIES.discontinued : 0) +
@@ -53,20 +56,10 @@ function countHitsUpToRank(paintsByRank, rank) {
   return paintsByRank.slice(0, rank + 1).reduce((count, paints) => count + paints.length, 0);
 }
 
-/**
- * Returns the paints of `index` that match every word of `text`, best first; ties keep catalog
- * order. Custom paints count as favourites, and `paintIds` restricts the candidates.
- */
-export function querySearchIndex(
-  index,
-  text,
-  { limit = Infinity, favouriteBrandIds = [], paintIds } = {},
-) {
-  const query = compileSearchQuery(text);
+function findRankedPaints(index, query, { limit = Infinity, favouriteBrandIds = [] }) {
   if (!query) {
     return [];
   }
-  const allowedIds = paintIds && new Set(paintIds);
   const paintsByRank = [];
 
   for (const section of index.filter(candidate => containsEveryWord(candidate, query))) {
@@ -75,10 +68,28 @@ export function querySearchIndex(
     // Once `limit` hits outrank this section's inexact ones, only an exact hit can change the result.
     const isOutranked = countHitsUpToRank(paintsByRank, PENALTIES.inexact + brandPenalty) >= limit;
     if (!isOutranked || query.exactPattern.test(section.text)) {
-      for (const { paint, penalty } of findSectionHits(section, query, allowedIds)) {
+      for (const { paint, penalty } of findSectionHits(section, query)) {
         (paintsByRank[penalty + brandPenalty] ??= []).push(paint);
       }
     }
   }
   return paintsByRank.flat().slice(0, limit);
+}
+
+/** Drops the words that describe any pot, such as "paint" and "18 ml", and accepts misspellings. */
+function compileTolerantQuery(index, text) {
+  const words = tokenizeText(removeNumericNoise(text)).filter(word => !isStopWord(word));
+  return compileSearchQuery(words, word => findSimilarWords(index, word));
+}
+
+/**
+ * Returns the paints of `index` that match every word of `text`, best first; ties keep catalog
+ * order. Misspellings are accepted only when no paint matches `text` as typed. `options` is
+ * `{limit, favouriteBrandIds}`, and custom paints count as favourites.
+ */
+export function querySearchIndex(index, text, options = {}) {
+  const paints = findRankedPaints(index, compileSearchQuery(tokenizeText(text)), options);
+  return paints.length > 0
+    ? paints
+    : findRankedPaints(index, compileTolerantQuery(index, text), options);
 }

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 import { memoizeByReference } from '../../utils/memoizeByReference';
-import { isWithinOneEdit } from '../../utils/text/isWithinOneEdit';
+import { isWithinEditDistance } from '../../utils/text/isWithinEditDistance';
 import { tokenizeText } from '../../utils/text/tokenizeText';
 import { AGREEMENT } from './agreement';
 import { getSignificantWords, getSingular } from './significantWords';
@@ -57,7 +57,7 @@ function areWordsSimilar(firstWord, secondWord) {
   return (
     firstWord === secondWord ||
     (length >= MIN_ABBREVIATION_LENGTH && isAbbreviation) ||
-    (length >= MIN_MISSPELLED_WORD_LENGTH && isWithinOneEdit(firstWord, secondWord))
+    (length >= MIN_MISSPELLED_WORD_LENGTH && isWithinEditDistance(firstWord, secondWord, 1))
   );
 }
 

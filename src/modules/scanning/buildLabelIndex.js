@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 import { normalizeSku } from '../../utils/text/normalizeSku';
 import { tokenizeText } from '../../utils/text/tokenizeText';
-import { isStopWord, removeNumericNoise } from './labelNoise';
+import { isStopWord, removeNumericNoise } from '../catalog/labelNoise';
 
 const CODE_PATTERN = /^\S*\d\S*$/;
 
@@ -28,6 +28,7 @@ export function buildLabelIndex(paints) {
   const nameRecordsByWord = new Map();
   const paintsBySku = new Map();
   const wordsByAffix = new Map();
+  const brandNames = new Set();
 
   function addName(name, paint) {
     if (!nameRecords.has(name)) {
@@ -43,6 +44,7 @@ export function buildLabelIndex(paints) {
 
   paints.forEach(paint => {
     addName(paint.name, paint);
+    brandNames.add(paint.brandName);
     if (paint.sku) {
       appendValue(paintsBySku, normalizeSku(paint.sku), paint);
     }
@@ -63,6 +65,7 @@ export function buildLabelIndex(paints) {
     nameRecordsByWord,
     paintsBySku,
     wordsByAffix,
+    brandNames: [...brandNames],
     // Brand and line names repeat across thousands of paints.
     getWords: memoize(tokenizeText),
   };

@@ -8,7 +8,8 @@ import { parseLabelText } from './parseLabelText';
 const MIN_SCORE = 2;
 const SKU_SCORE = 3;
 const MAX_CANDIDATE_COUNT = 10;
-const SHORT_NUMBER_PATTERN = /^\d{1,2}$/;
+const SHORT_NUMBER_PATTERN = /^\d{1,4}$/;
+const MIN_UNBRANDED_SKU_LENGTH = 3;
 
 const getLabelIndex = memoizeByReference(buildLabelIndex);
 
@@ -21,17 +22,29 @@ function scoreName(label, words) {
   return hitCount > 0 && hitCount === words.length ? Math.max(hitCount, MIN_SCORE) : hitCount;
 }
 
-/** A number such as the 2.0 of "Speedpaint 2.0" is a SKU only if that SKU's brand is named. */
+/**
+ * A short number may be a version, as in "Speedpaint 2.0", or a batch. It is the SKU of a brand
+ * that the label names, or, from three digits on, of any brand if the label names none.
+ */
 function findPaintsBySku(index, label, code) {
   const paints = index.paintsBySku.get(code) ?? [];
-  return SHORT_NUMBER_PATTERN.test(code)
-    ? paints.filter(paint => countHits(label, index.getWords(paint.brandName)) > 0)
-    : paints;
+  if (paints.length === 0 || !SHORT_NUMBER_PATTERN.test(code)) {
+    return paints;
+  }
+  const namesBrand = index.brandNames.some(brandName =>
+    index.getWords(brandName).every(word => label.tokensByWord.has(word)),
+  );
+  return code.length >= MIN_UNBRANDED_SKU_LENGTH && !namesBrand
+    ? paints
+    : paints.filter(paint => countHits(label, index.getWords(paint.brandName)) > 0);
 }
 
 /** Returns `[{paint, nameWords, score}]`. A paint occurs once for each of its names that scores. */
-function findCandidates(index, label) {
-  const skuPaints = new Set(label.codes.flatMap(code => findPaintsBySku(index, label, code)));
+function findCandidates(catalog, index, label) {
+  const skuPaints = new Set([
+    ...label.codes.flatMap(code => findPaintsBySku(index, label, code)),
+    ...label.barcodes.flatMap(barcode => catalog.findPaintByBarcode(barcode) ?? []),
+  ]);
   const candidates = [...skuPaints].map(paint => {
     const nameWords = index.nameRecords.get(paint.name).words;
     return { paint, nameWords, score: scoreName(label, nameWords) + SKU_SCORE };
@@ -90,13 +103,13 @@ export function prepareLabelIndex(catalog) {
 
 /**
  * Returns up to 10 `{paint, score}` for the text read from a label, best first. A paint scores 1
- * for each name word on the label, at least 2 for a complete name, and 3 more for its SKU; scores
- * below 2 are dropped. Brand and line words break ties. The index is built on first use.
+ * for each name word on the label, at least 2 for a complete name, and 3 more for its SKU or
+ * barcode; scores below 2 are dropped. Brand and line words break ties.
  */
 export function matchLabelText(catalog, text) {
   const index = getLabelIndex(catalog.getAllPaints());
   const label = parseLabelText(index, text);
-  const scoreGroups = Object.values(groupBy(findCandidates(index, label), 'score'));
+  const scoreGroups = Object.values(groupBy(findCandidates(catalog, index, label), 'score'));
   let matches = [];
   // Ties are broken only in the score groups that reach the result.
   for (const group of sortBy(scoreGroups, ([{ score }]) => -score)) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { sampleCatalogData } from '../../../dev/sampleCatalog/sampleCatalogData';
-import { LEADBELCHER, MEPHISTON_RED, VALLEJO_BLACK } from '../../../test/fixtures/paints';
+import { LEADBELCHER, MEPHISTON_RED, NULN_OIL, VALLEJO_BLACK } from '../../../test/fixtures/paints';
 import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
 import { createCatalog } from '../catalog/createCatalog';
 import { matchLabelText } from './matchLabelText';
@@ -19,6 +19,14 @@ test.each([
   ['a SKU adds to the name score', 'Mephiston Red 21-03', MEPHISTON_RED, 5],
   ['a SKU printed with a space scores 3', '70 950', VALLEJO_BLACK, 3],
   ['a misread character in a long word is forgiven', 'MEPHIST0N RED', MEPHISTON_RED, 2],
+  ['a digit read for a letter is forgiven in a short word', 'NULN 0IL', NULN_OIL, 2],
+  ['the visible end of a long word counts as the word', 'ADBELCHER', LEADBELCHER, 2],
+  ['a word cut off on the right is completed', 'MEPHISTON RE', MEPHISTON_RED, 2],
+  ['a word cut off on the left is completed', 'LN OIL', NULN_OIL, 2],
+  ['an O read for a zero in a SKU is forgiven', '7O.95O', VALLEJO_BLACK, 3],
+  ['a word read as two counts as one', 'LEAD BELCHER', LEADBELCHER, 2],
+  ['two words read as one count as two', 'MEPHISTONRED', MEPHISTON_RED, 2],
+  ['the digits under a barcode score 3', '8 429551 709507', VALLEJO_BLACK, 3],
   ['accents are ignored', 'Méphiston Réd', MEPHISTON_RED, 2],
 ])('%s', (description, text, paint, score) => {
   expect(matchLabelText(catalog, text)[0]).toEqual({ paint, score });
@@ -27,19 +35,35 @@ test.each([
 test.each([
   ['one word of a longer name', 'MEPHISTON'],
   ['a misread character in a short word', 'MEPHISTON R3D'],
-  ['two misread characters in one word', 'MEPH1ST0N RED'],
+  ['two misread characters in one word', 'MEPHLSTQN RED'],
   ['empty text', ''],
 ])('%s gives no candidate', (description, text) => {
   expect(matchPaints([{}], text)).toEqual([]);
 });
 
-test('a volume is not read as a SKU', () => {
-  expect(matchPaints([{ sku: '17' }], 'Citadel 17 ml')).toEqual([]);
+test.each(['17 ml', 'Lot 17'])('"%s" is not read as a SKU', text => {
+  expect(matchPaints([{ sku: '17' }], `Citadel ${text}`)).toEqual([]);
 });
 
 test('a two-digit SKU counts only together with its brand', () => {
   expect(matchPaints([{ sku: '20' }], 'Speedpaint 2.0')).toEqual([]);
   expect(matchPaints([{ sku: '20' }], 'Citadel 20')).toMatchObject([{ score: 3 }]);
+});
+
+test('a short number is not the SKU of another brand than the one on the label', () => {
+  const matches = matchPaints([{ sku: '23-04' }, { brandName: 'Vallejo' }], 'Vallejo 2304');
+
+  expect(matches).toEqual([]);
+});
+
+test('a SKU printed in three parts scores 3', () => {
+  expect(matchPaints([{ sku: 'A.MIG-0046' }], 'A.MIG-0046')).toMatchObject([{ score: 3 }]);
+});
+
+test('usage text is not read as a name', () => {
+  const text = 'Water based. Keep out of reach of children.';
+
+  expect(matchPaints([{ name: 'Water' }, { name: 'Peach' }], text)).toEqual([]);
 });
 
 test('words that most labels print do not score', () => {
