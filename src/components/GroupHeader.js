@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
   },
-  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
 });

@@ -53,7 +53,7 @@ export function Sheet({ title, subtitle, leading, isFullHeight, visibility, onDi
             <View style={styles.header}>
               {leading}
               <View style={styles.fill}>
-                <Text ref={titleRef} role="heading" variant="title">
+                <Text ref={titleRef} role="heading" variant="title" maxFontSizeMultiplier={1.5}>
                   {title}
                 </Text>
                 {subtitle}
