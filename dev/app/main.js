@@ -7,6 +7,7 @@ import { createSimulatedDevice } from '../services/createSimulatedDevice';
 import { createServiceFaults } from './createServiceFaults';
 import { readLaunchOptions } from './readLaunchOptions';
 import { simulateFontScale } from './simulateFontScale';
+import { simulateSwipeScrolling } from './simulateSwipeScrolling';
 import { simulateTwoFingerGestures } from './simulateTwoFingerGestures';
 
 const options = readLaunchOptions();
@@ -25,6 +26,7 @@ async function startApp() {
   if (options.stalledMethod) faults.stallMethod(options.stalledMethod);
   if (options.failingMethod) faults.failMethod(options.failingMethod);
   if (options.fontScale !== 1) simulateFontScale(options.fontScale);
+  simulateSwipeScrolling();
   simulateTwoFingerGestures();
 
   createRoot(document.getElementById('root')).render(<App services={services} />);

@@ -125,3 +125,20 @@ test('a drag with Shift pans a zoomed photo', async ({ page }) => {
 
   await expect.poll(async () => (await photo.boundingBox()).x).toBeGreaterThan(x + 40);
 });
+
+test('a mouse drag scrolls a row of chips without pressing one', async ({ page }) => {
+  const frame = await openFrame(page);
+  await clickThrough(frame, 'Picker');
+  await frame.getByLabel('Hex code').fill('22519A');
+  await frame.getByLabel('Hex code').press('Enter');
+  const chip = frame.getByRole('checkbox', { name: 'Citadel' });
+  const { x, y } = await getPoint(chip);
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 100, y, { steps: 5 });
+  await page.mouse.up();
+
+  expect((await getPoint(chip)).x).toBeLessThan(x - 80);
+  await expect(chip).toBeChecked();
+});

@@ -1,0 +1,35 @@
+const DRAG_THRESHOLD = 6;
+
+function findHorizontalScroller(element) {
+  if (!element) return null;
+  const isScroller =
+    element.scrollWidth > element.clientWidth && getComputedStyle(element).overflowX === 'auto';
+  return isScroller ? element : findHorizontalScroller(element.parentElement);
+}
+
+/** Lets a mouse drag scroll a horizontal list, as a finger does. Most mice have no wheel for it. */
+export function simulateSwipeScrolling() {
+  let drag = null;
+
+  function startDrag({ pointerType, target, clientX }) {
+    const scroller = pointerType === 'mouse' && findHorizontalScroller(target);
+    drag = scroller ? { scroller, startX: clientX, startOffset: scroller.scrollLeft } : null;
+  }
+
+  function moveDrag({ buttons, clientX }) {
+    if (!drag || buttons === 0) return;
+    const distance = clientX - drag.startX;
+    drag.hasMoved ||= Math.abs(distance) > DRAG_THRESHOLD;
+    if (drag.hasMoved) drag.scroller.scrollLeft = drag.startOffset - distance;
+  }
+
+  // The control under the cursor moves with the list, so releasing the button would press it.
+  function suppressClick(event) {
+    if (drag?.hasMoved) event.stopPropagation();
+    drag = null;
+  }
+
+  window.addEventListener('pointerdown', startDrag, { capture: true });
+  window.addEventListener('pointermove', moveDrag, { capture: true });
+  window.addEventListener('click', suppressClick, { capture: true });
+}
