@@ -10,14 +10,12 @@ export function BlockingErrorScreen({ errorCode, onRetry }) {
   const { t } = useTranslation();
   const translatePart = part =>
     t([`common.blockingErrors.${errorCode}.${part}`, `common.blockingErrors.unexpected.${part}`]);
+  const title = translatePart('title');
+  const message = translatePart('message');
   return (
     <Screen>
       <ThemedStatusBar />
-      <EmptyState
-        icon={TriangleAlert}
-        title={translatePart('title')}
-        message={translatePart('message')}
-      >
+      <EmptyState icon={TriangleAlert} title={title} message={message}>
         <Button label={t('common.retry')} onPress={onRetry} />
       </EmptyState>
     </Screen>
