@@ -191,6 +191,14 @@ export const scenes = [
     },
   },
   {
+    name: 'convert-other-matches',
+    options: DEMO,
+    async run(app) {
+      await openConversion(app);
+      await app.tap(app.t('projects.convert.otherMatches', { name: 'Teclis Blue' }));
+    },
+  },
+  {
     name: 'convert-nothing',
     options: DEMO,
     async run(app) {

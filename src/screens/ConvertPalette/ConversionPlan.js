@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { useOverlays } from '../../components/overlays/useOverlays';
 import { PaintRow } from '../../components/PaintRow';
 import { Section } from '../../components/Section';
 import { useCatalog } from '../../modules/app/useCatalog';
 import { getPalettePaints } from '../../modules/projects/palettePaints';
 import { OwnedBadge } from '../shared/OwnedBadge';
+import { MatchRow } from '../shared/results/MatchRow';
 import { ConversionPreview } from './ConversionPreview';
 import { SwapRow } from './SwapRow';
 
@@ -12,7 +14,21 @@ import { SwapRow } from './SwapRow';
 export function ConversionPlan({ conversion }) {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  const { entries, plan, brand, acceptedSwaps, toggleSwap } = conversion;
+  const { showSheet } = useOverlays();
+  const { entries, plan, brand, acceptedSwaps } = conversion;
+
+  async function showReplacements(paint) {
+    const matches = conversion.getReplacements(paint);
+    const chosenMatch = await showSheet({
+      title: t('projects.convert.replaces', { name: paint.name }),
+      renderContent: close =>
+        matches.map(match => (
+          <MatchRow key={match.paint.id} {...match} color={paint} onPress={() => close(match)} />
+        )),
+    });
+    if (chosenMatch) conversion.chooseMatch(paint, chosenMatch);
+  }
+
   return (
     <>
       <ConversionPreview paints={getPalettePaints(catalog, entries)} swaps={acceptedSwaps} />
@@ -25,7 +41,8 @@ export function ConversionPlan({ conversion }) {
               key={swap.paint.id}
               swap={swap}
               isAccepted={acceptedSwaps.includes(swap)}
-              onToggle={() => toggleSwap(swap)}
+              onAcceptanceChange={isAccepted => conversion.setAcceptance(swap.paint, isAccepted)}
+              onShowReplacements={() => showReplacements(swap.paint)}
             />
           ))}
         </Section>

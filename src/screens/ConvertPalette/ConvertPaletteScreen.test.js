@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { ABADDON_BLACK, MEPHISTON_RED, VALLEJO_BLACK } from '../../../test/fixtures/paints';
+import {
+  ABADDON_BLACK,
+  MEPHISTON_RED,
+  KHORNE_RED,
+  VALLEJO_BLACK,
+  VALLEJO_WHITE,
+} from '../../../test/fixtures/paints';
 import { createProjectContext } from '../../../test/fixtures/projects';
 import { pressButton, readStoredState, renderProject } from '../../../test/projectSteps';
 
@@ -50,6 +56,17 @@ test('among owned paints, only a near replacement is preselected', async () => {
 
   expect(screen.getByRole('checkbox', { name: /Abaddon Black/ })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: /Mephiston Red/ })).not.toBeChecked();
+});
+
+test('a replacement chosen among the other matches is accepted, however distant', async () => {
+  const { user } = await renderConversion([KHORNE_RED, VALLEJO_WHITE]);
+  await pressButton(user, 'Other matches for Mephiston Red');
+
+  await pressButton(user, new RegExp(VALLEJO_WHITE.sku));
+
+  const swapRow = await screen.findByRole('checkbox', { name: /Mephiston Red/ });
+  expect(swapRow).toHaveTextContent(new RegExp(VALLEJO_WHITE.sku));
+  expect(swapRow).toBeChecked();
 });
 
 test('an empty inventory is explained', async () => {

@@ -1,10 +1,12 @@
-import xor from 'lodash/xor';
 import { useMemo, useState } from 'react';
 import { useCatalog } from '../../modules/app/useCatalog';
 import { usePaintMatcher } from '../../modules/app/usePaintMatcher';
 import { useStoreState } from '../../modules/app/useStores';
 import { getOwnedPaintIds } from '../../modules/inventory/inventorySelectors';
-import { planPaletteConversion } from '../../modules/projects/planPaletteConversion';
+import {
+  findReplacements,
+  planPaletteConversion,
+} from '../../modules/projects/planPaletteConversion';
 import { getProjectEntries } from '../../modules/projects/projectSelectors';
 
 /** Holds the target, which is `brand` or, when that is null, the owned paints, and the choices. */
@@ -14,13 +16,19 @@ export function usePaletteConversion(projectId) {
   const entries = useStoreState('projects', state => getProjectEntries(state, projectId));
   const ownedPaintIds = useStoreState('inventory', getOwnedPaintIds);
   const [{ brand, lines }, setTarget] = useState({ brand: null, lines: [] });
-  // Paints whose swap the painter set against its recommendation.
-  const [toggledPaintIds, setToggledPaintIds] = useState([]);
+  // By paint id: the painter's answers, which override the plan's suggestions.
+  const [acceptances, setAcceptances] = useState({});
+  const [chosenMatches, setChosenMatches] = useState({});
 
-  const plan = useMemo(() => {
+  const planOptions = useMemo(() => {
     const target = brand ? { brandId: brand.id, lines } : { paintIds: ownedPaintIds };
-    return planPaletteConversion(entries, { catalog, matcher, target });
-  }, [brand, catalog, entries, lines, matcher, ownedPaintIds]);
+    return { catalog, matcher, target, chosenMatches };
+  }, [brand, catalog, chosenMatches, lines, matcher, ownedPaintIds]);
+  const plan = useMemo(() => planPaletteConversion(entries, planOptions), [entries, planOptions]);
+
+  function setAcceptance(paint, isAccepted) {
+    setAcceptances(current => ({ ...current, [paint.id]: isAccepted }));
+  }
 
   return {
     entries,
@@ -28,13 +36,17 @@ export function usePaletteConversion(projectId) {
     lines,
     plan,
     hasCandidates: brand !== null || ownedPaintIds.length > 0,
-    acceptedSwaps: plan.swaps.filter(
-      swap => swap.isRecommended !== toggledPaintIds.includes(swap.paint.id),
-    ),
-    toggleSwap: swap => setToggledPaintIds(paintIds => xor(paintIds, [swap.paint.id])),
+    acceptedSwaps: plan.swaps.filter(swap => acceptances[swap.paint.id] ?? swap.isRecommended),
+    setAcceptance,
+    getReplacements: paint => findReplacements(paint, planOptions),
+    chooseMatch(paint, match) {
+      setChosenMatches(current => ({ ...current, [paint.id]: match }));
+      setAcceptance(paint, true);
+    },
     selectTarget(target) {
       setTarget(target);
-      setToggledPaintIds([]);
+      setAcceptances({});
+      setChosenMatches({});
     },
   };
 }

@@ -12,7 +12,7 @@ export function NoActiveProjects({ isWholeScreen = true }) {
   const navigation = useNavigation();
   return (
     <EmptyState
-      illustration={<SwatchFan scale={isWholeScreen ? 1 : 0.5} />}
+      illustration={<SwatchFan scale={isWholeScreen ? 1 : 0.7} />}
       style={!isWholeScreen && styles.compact}
       title={t('projects.list.emptyTitle')}
       message={t('projects.list.emptyMessage')}
@@ -27,4 +27,4 @@ export function NoActiveProjects({ isWholeScreen = true }) {
   );
 }
 
-const styles = StyleSheet.create({ compact: { gap: SPACING.sm, paddingVertical: SPACING.lg } });
+const styles = StyleSheet.create({ compact: { gap: SPACING.md, paddingVertical: SPACING.lg } });
