@@ -26,6 +26,7 @@ test.each([
   ['miniature-paints', /Permission is hereby granted/],
   ['Inter', /The Inter Project Authors/],
   ['react-native', /Meta Platforms/],
+  ['Skia', /BSD-3-Clause/],
 ])('the notice of %s is readable in the app', async (name, expectedText) => {
   await openLicense(name);
 
