@@ -27,8 +27,8 @@ async function startCountingTaps(page) {
   return () => page.evaluate(() => window.tapCount);
 }
 
-/** Opens the checklist of a Citadel line and ticks its first `paintCount` paints by name. */
-async function tickPaints(app, line, paintCount) {
+/** Opens the checklist of a Citadel line and checks its first `paintCount` paints by name. */
+async function checkPaints(app, line, paintCount) {
   const paints = sampleCatalogData.paints.filter(
     paint => paint.brandId === 'citadel' && paint.line === line,
   );
@@ -100,9 +100,9 @@ test('50 pots entered by checklist take one tap each, plus four to reach two lin
   const getTapCount = await startCountingTaps(page);
 
   await app.tap('Add paint');
-  await tickPaints(app, 'Base', 20);
+  await checkPaints(app, 'Base', 20);
   await app.tap('Back');
-  await tickPaints(app, 'Layer', 30);
+  await checkPaints(app, 'Layer', 30);
   const tapCount = await getTapCount();
   await app.relaunch();
   await app.openTab('inventory');
@@ -128,6 +128,19 @@ test('50 pots entered by barcode take one tap each, plus one to open the scanner
   expect(await getTapCount()).toBe(POT_COUNT + 1);
 });
 
+test('after an add from search, typing replaces the query', async ({ app, page }) => {
+  await openInventory(app);
+  await app.tap('Add paint');
+  await page.getByRole('searchbox').fill('khorne');
+  await app.tap('Add Khorne Red');
+
+  await page.getByRole('searchbox').tap();
+  await app.waitUntilIdle();
+  await page.keyboard.type('nuln');
+
+  await expect(page.getByRole('searchbox')).toHaveValue('nuln');
+});
+
 test('a swipe deletes an item, and Undo restores it with its quantity', async ({ app, page }) => {
   await openInventory(app, { demo: 'standard' });
   const stepper = app.getControl('Increase quantity of Abaddon Black').locator('..');
@@ -140,6 +153,21 @@ test('a swipe deletes an item, and Undo restores it with its quantity', async ({
 
   await expect(stepper).toHaveText(quantityText);
   await expect(stepper).toBeInViewport({ ratio: 1 });
+});
+
+test('a swipe deletes on release, and the row that replaces it takes taps', async ({
+  app,
+  page,
+}) => {
+  await openInventory(app, { demo: 'standard' });
+
+  await swipeRow(app, 'Abaddon Black', 180);
+  await app.tap('Increase quantity of Administratum Grey');
+
+  await expect(page.getByText('Abaddon Black removed')).toBeVisible();
+  await expect(app.getControl('Increase quantity of Administratum Grey').locator('..')).toHaveText(
+    '2',
+  );
 });
 
 test('a short swipe neither deletes nor opens the item', async ({ app }) => {

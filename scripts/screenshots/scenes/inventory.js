@@ -107,6 +107,14 @@ export const scenes = [
   },
   { name: 'shopping-list', options: { demo }, run: openShoppingList },
   {
+    name: 'shopping-list-bought',
+    options: { demo },
+    async run(app) {
+      await openShoppingList(app);
+      await app.tap(app.t('inventory.shopping.bought', { name: 'Moot Green' }));
+    },
+  },
+  {
     name: 'shopping-list-empty',
     async run(app) {
       await openChecklist(app);

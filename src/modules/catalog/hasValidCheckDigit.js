@@ -1,4 +1,4 @@
-const GTIN_PATTERN = /^(\d{8}|\d{12,13})$/;
+export const GTIN_PATTERN = /^(\d{8}|\d{12,13})$/;
 
 /** Returns whether `barcode` is an EAN-8, UPC-A or EAN-13 code with a correct GS1 check digit. */
 export function hasValidCheckDigit(barcode) {

@@ -1,9 +1,9 @@
-import { normalizeText } from '../../utils/text/normalizeText';
+import { normalizeBrandName } from './findBrandByName';
 
 /** Returns the brands whose name or alias contains `query`; all of them for a blank `query`. */
 export function searchBrands(brands, query) {
-  const normalizedQuery = normalizeText(query).trim();
+  const normalizedQuery = normalizeBrandName(query);
   return brands.filter(brand =>
-    [brand.name, ...brand.aliases].some(name => normalizeText(name).includes(normalizedQuery)),
+    [brand.name, ...brand.aliases].some(name => normalizeBrandName(name).includes(normalizedQuery)),
   );
 }

@@ -84,6 +84,9 @@ export function createInventoryStore() {
       /** Reverts `removeItem`, merging with any item that the paint has gained since. */
       restoreItem(item) {
         const newerItem = getInventoryItem(get(), item.paintId);
+        if (newerItem?.id === item.id) {
+          return;
+        }
         modifyItems(items =>
           items.set(item.paintId, newerItem ? mergeInventoryItems(item, newerItem) : item),
         );

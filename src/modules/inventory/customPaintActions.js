@@ -16,8 +16,8 @@ export function createCustomPaint(
 }
 
 /** Deletes a custom paint with its inventory and shopping items. Projects keep their snapshot. */
-export function deleteCustomPaint({ catalogOverrides, inventory, shopping }, paintId) {
-  inventory.getState().removeItem(paintId);
-  shopping.getState().removePaint(paintId);
-  catalogOverrides.getState().removeCustomPaint(paintId);
+export function deleteCustomPaint({ catalogOverrides, inventory, shopping }, paint) {
+  inventory.getState().removeItem(paint.id);
+  shopping.getState().removePaint(paint.id);
+  catalogOverrides.getState().removeCustomPaint(paint.id);
 }

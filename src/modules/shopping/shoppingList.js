@@ -1,11 +1,9 @@
-import { resolvePaintReference } from '../catalog/paintReference';
 import { groupPaintsByBrand } from '../inventory/groupPaintsByBrand';
 import { sortPaints } from '../inventory/sortPaints';
 
 /** Returns `[{brandId, brandName, paints}]` with each brand's paints in name order. */
-export function groupShoppingItems(items, catalog) {
-  const paints = items.map(item => resolvePaintReference(catalog, item));
-  return groupPaintsByBrand(sortPaints(paints, 'name'), catalog.getBrands());
+export function groupShoppingPaints(paints, brands) {
+  return groupPaintsByBrand(sortPaints(paints, 'name'), brands);
 }
 
 function formatPaintLine({ name, line, sku }) {
@@ -13,7 +11,7 @@ function formatPaintLine({ name, line, sku }) {
   return details ? `- ${name} (${details})` : `- ${name}`;
 }
 
-/** Returns plain text with one paragraph for each group of groupShoppingItems. */
+/** Returns plain text with one paragraph for each group of groupShoppingPaints. */
 export function formatShoppingList(groups) {
   return groups
     .map(({ brandName, paints }) => [brandName, ...paints.map(formatPaintLine)].join('\n'))

@@ -12,14 +12,25 @@ import { LineBrowser } from './LineBrowser';
 export function AddPaintScreen({ navigation, route }) {
   const { t } = useTranslation();
   const purchaseLog = usePurchaseLog();
-  const customPaintButton = (
-    <Button
-      label={t('inventory.customPaint.create')}
-      icon={Palette}
-      variant="secondary"
-      onPress={() => navigation.navigate('CustomPaintForm')}
-    />
-  );
+
+  function renderCustomPaintButton(initialName) {
+    return (
+      <Button
+        label={t('inventory.customPaint.create')}
+        icon={Palette}
+        variant="secondary"
+        onPress={() => navigation.navigate('CustomPaintForm', { initialName })}
+      />
+    );
+  }
+
+  function renderAddButton(paint, selectQuery) {
+    function addPaint() {
+      purchaseLog.addPaint(paint);
+      selectQuery();
+    }
+    return <AddPaintButton paint={paint} onAdd={addPaint} />;
+  }
 
   return (
     <Screen
@@ -31,9 +42,9 @@ export function AddPaintScreen({ navigation, route }) {
         initialQuery={route.params?.initialQuery}
         autoFocus={false}
         onSelect={paint => navigation.navigate('PaintDetail', { paintId: paint.id })}
-        renderAction={paint => <AddPaintButton paint={paint} onAdd={purchaseLog.addPaint} />}
-        idleContent={<LineBrowser footer={customPaintButton} />}
-        noResultsAction={customPaintButton}
+        renderAction={renderAddButton}
+        idleContent={<LineBrowser footer={renderCustomPaintButton()} />}
+        renderMissingPaintAction={renderCustomPaintButton}
       />
     </Screen>
   );

@@ -13,12 +13,14 @@ import { OwnedCount } from '../shared/inventory/OwnedCount';
 export function LineRow({ brandId, line }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const previewPaints = useMemo(() => selectPreviewPaints(line.paints), [line]);
+  // The same paints as the first group of the checklist, so that both show the same count.
+  const paints = line.currentPaints.length > 0 ? line.currentPaints : line.discontinuedPaints;
+  const previewPaints = useMemo(() => selectPreviewPaints(paints), [paints]);
 
   return (
     <ListRow
       label={line.name || t('inventory.addPaint.unnamedLine')}
-      description={<OwnedCount paints={line.paints} />}
+      description={<OwnedCount paints={paints} />}
       trailing={
         <>
           {previewPaints.length > 0 && (

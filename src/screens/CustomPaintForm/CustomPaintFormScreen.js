@@ -13,11 +13,12 @@ import { PaintTypeField } from './PaintTypeField';
 import { useCustomPaintForm } from './useCustomPaintForm';
 
 export function CustomPaintFormScreen({ route }) {
-  const { paintId, barcode } = route.params ?? {};
+  const { paintId, barcode, initialName } = route.params ?? {};
   const { t } = useTranslation();
   const { control, isOwned, setIsOwned, savePaint, deletePaint } = useCustomPaintForm({
     paintId,
     barcode,
+    initialName,
   });
 
   return (

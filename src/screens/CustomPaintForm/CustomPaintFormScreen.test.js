@@ -104,3 +104,11 @@ test('deleting a paint also removes its inventory and shopping items', async () 
   expect((await app.readStoredState('catalogOverrides')).customPaints).toEqual([]);
   expect((await app.readStoredState('shopping')).items).toEqual([]);
 });
+
+test('a brand is suggested for one of its aliases', async () => {
+  const app = await openNewForm();
+
+  await fillFields(app, { Brand: 'games work' });
+
+  expect(screen.getByRole('button', { name: 'Citadel' })).toBeOnTheScreen();
+});

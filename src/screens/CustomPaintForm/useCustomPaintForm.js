@@ -14,7 +14,7 @@ import {
 import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
 
 /** Edits the custom paint `paintId`, or creates one, to which `barcode` is linked if given. */
-export function useCustomPaintForm({ paintId, barcode }) {
+export function useCustomPaintForm({ paintId, barcode, initialName }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showConfirmation, showToast } = useOverlays();
@@ -24,7 +24,7 @@ export function useCustomPaintForm({ paintId, barcode }) {
   const record = customPaints.find(({ id }) => id === paintId);
   const [isOwned, setIsOwned] = useState(true);
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: getCustomPaintFormValues(record),
+    defaultValues: getCustomPaintFormValues(record ?? { name: initialName }),
     resolver: valibotResolver(customPaintFormSchema),
   });
   const allowRemoval = useUnsavedChangesGuard(formState.isDirty);
@@ -52,9 +52,9 @@ export function useCustomPaintForm({ paintId, barcode }) {
     });
     if (!isConfirmed) return;
     allowRemoval();
-    // The screen below is the deleted paint's detail.
-    navigation.popToTop();
-    deleteCustomPaint(stores, paintId);
+    // The screen below is the deleted paint's detail, so it closes too.
+    navigation.pop(2);
+    deleteCustomPaint(stores, catalog.getPaintById(paintId));
   }
 
   return { control, isOwned, setIsOwned, savePaint: handleSubmit(saveFields), deletePaint };

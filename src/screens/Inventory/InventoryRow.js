@@ -15,6 +15,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { useItemRemoval } from '../shared/inventory/useItemRemoval';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useItemActions } from './useItemActions';
+import { useQuantityChange } from './useQuantityChange';
 
 function NotePreview({ note }) {
   return (
@@ -31,7 +32,7 @@ function NotePreview({ note }) {
 export const InventoryRow = memo(function InventoryRow({ paint, showsBrand }) {
   const { t } = useTranslation();
   const item = useStoreState('inventory', state => getInventoryItem(state, paint.id));
-  const setQuantity = useStoreState('inventory', state => state.setQuantity);
+  const changeQuantity = useQuantityChange(paint);
   const itemActions = useItemActions(paint);
   const removeItem = useItemRemoval();
   // With large text, a stepper beside the name would break its words.
@@ -43,12 +44,12 @@ export const InventoryRow = memo(function InventoryRow({ paint, showsBrand }) {
       label={t('inventory.quantityOf', { name: paint.name })}
       value={item.quantity}
       max={MAX_QUANTITY}
-      onChange={quantity => setQuantity(paint, quantity)}
+      onChange={changeQuantity}
     />
   );
 
   return (
-    <SwipeToDelete itemKey={paint.id} onDelete={() => removeItem(paint)}>
+    <SwipeToDelete onDelete={() => removeItem(paint)}>
       <PaintRow
         paint={paint}
         subtitle={joinDetails(showsBrand && paint.brandName, paint.line, paint.sku)}

@@ -125,3 +125,14 @@ test('an owned paint that a chip hides is not reported as missing from the shelf
 
   expect(screen.getByRole('heading', { name: 'Nothing to show' })).toBeOnTheScreen();
 });
+
+test('lowering a quantity to 0 offers the shopping list', async () => {
+  const { press, readStoredState } = await renderInventory(({ inventory }) =>
+    inventory.addPaint(MEPHISTON_RED),
+  );
+
+  await press('Decrease quantity of Mephiston Red');
+  await press('Buy more');
+
+  expect((await readStoredState('shopping')).items).toMatchObject([{ paintId: MEPHISTON_RED.id }]);
+});

@@ -52,7 +52,7 @@ export function InventoryToolbar({ query, onChangeQuery }) {
   return (
     <View style={styles.toolbar}>
       <SearchField
-        placeholder={t('common.paintSearch.placeholder')}
+        placeholder={t(isNarrow ? 'inventory.search' : 'common.paintSearch.placeholder')}
         value={query}
         onChangeText={onChangeQuery}
         style={styles.search}

@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect, useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -10,18 +10,18 @@ import { RADII, SPACING } from '../../components/theme/scales';
 
 const DELETE_DISTANCE = 96;
 
-/**
- * Calls `onDelete` when its row is swiped to the left. The caller offers undo and another way to
- * delete. `itemKey` identifies the item, so that a recycled list cell starts closed.
- */
-export function SwipeToDelete({ itemKey, onDelete, children }) {
+/** Calls `onDelete` when its row is released after a swipe to the left. The caller offers undo. */
+export function SwipeToDelete({ onDelete, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const swipeableRef = useRef(null);
+  const [deletionCount, setDeletionCount] = useState(0);
 
-  useEffect(() => {
-    swipeableRef.current.reset();
-  }, [itemKey]);
+  // The list recycles this cell for another item, which needs a new Swipeable: after `reset()`, one
+  // that has opened keeps its tap gesture enabled, and that gesture cancels presses in the row.
+  function deleteRow() {
+    setDeletionCount(deletionCount + 1);
+    onDelete();
+  }
 
   function renderDeleteLabel() {
     return (
@@ -36,11 +36,11 @@ export function SwipeToDelete({ itemKey, onDelete, children }) {
 
   return (
     <Swipeable
-      ref={swipeableRef}
+      key={deletionCount}
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={renderDeleteLabel}
-      onSwipeableOpen={onDelete}
+      onSwipeableWillOpen={deleteRow}
       childrenContainerStyle={styles.row}
     >
       {children}

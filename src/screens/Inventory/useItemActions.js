@@ -6,19 +6,16 @@ import { useOverlays } from '../../components/overlays/useOverlays';
 import { useStores } from '../../modules/app/useStores';
 import { isOnShoppingList } from '../../modules/shopping/shoppingSelectors';
 import { useItemRemoval } from '../shared/inventory/useItemRemoval';
+import { useShoppingListAddition } from '../shared/inventory/useShoppingListAddition';
 
 /** Returns the Touchable props of an item: open on tap, a menu on long press, and Delete. */
 export function useItemActions(paint) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showActionSheet, showToast } = useOverlays();
+  const { showActionSheet } = useOverlays();
   const { shopping } = useStores();
   const removeItem = useItemRemoval();
-
-  function addToShoppingList() {
-    shopping.getState().addPaints([paint]);
-    showToast({ message: t('inventory.shopping.listed', { name: paint.name }) });
-  }
+  const addToShoppingList = useShoppingListAddition();
 
   function showMenu() {
     showActionSheet({
@@ -27,7 +24,7 @@ export function useItemActions(paint) {
         !isOnShoppingList(shopping.getState(), paint.id) && {
           label: t('inventory.shopping.addToList'),
           icon: ShoppingBasket,
-          onPress: addToShoppingList,
+          onPress: () => addToShoppingList(paint),
         },
         {
           label: t('common.delete'),

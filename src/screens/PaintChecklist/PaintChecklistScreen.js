@@ -1,4 +1,3 @@
-import partition from 'lodash/partition';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,12 +7,14 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SPACING } from '../../components/theme/scales';
 import { useCatalog } from '../../modules/app/useCatalog';
+import { listPaintLines } from '../../modules/inventory/listPaintLines';
 import { sortPaints } from '../../modules/inventory/sortPaints';
 import { joinDetails } from '../../utils/joinDetails';
 import { OwnedCount } from '../shared/inventory/OwnedCount';
 import { useListColumnCount } from '../shared/inventory/useListColumnCount';
 import { ChecklistRow } from './ChecklistRow';
 import { SelectAllChip } from './SelectAllChip';
+import { useOwnedToggle } from './useOwnedToggle';
 
 const SORT_KEYS = ['name', 'sku', 'color'];
 
@@ -23,17 +24,14 @@ export function PaintChecklistScreen({ route }) {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const columnCount = useListColumnCount();
+  const toggleOwned = useOwnedToggle();
   const [sortKey, setSortKey] = useState('name');
   const brand = catalog.getBrands().find(({ id }) => id === brandId);
 
   const groups = useMemo(() => {
-    const paints = catalog
-      .getAllPaints()
-      .filter(paint => paint.brandId === brandId && paint.line === line);
-    const [discontinuedPaints, currentPaints] = partition(
-      sortPaints(paints, sortKey),
-      'discontinued',
-    );
+    // A line of custom paints is gone once its last paint is deleted.
+    const { currentPaints = [], discontinuedPaints = [] } =
+      listPaintLines(catalog, brandId).find(({ name }) => name === line) ?? {};
     return [
       { key: 'current', title: t('inventory.checklist.current'), items: currentPaints },
       { key: 'discontinued', title: t('common.discontinued'), items: discontinuedPaints },
@@ -41,6 +39,7 @@ export function PaintChecklistScreen({ route }) {
       .filter(group => group.items.length > 0)
       .map(group => ({
         ...group,
+        items: sortPaints(group.items, sortKey),
         summary: <OwnedCount paints={group.items} />,
         action: <SelectAllChip paints={group.items} />,
       }));
@@ -63,7 +62,7 @@ export function PaintChecklistScreen({ route }) {
         key={sortKey}
         groups={groups}
         columnCount={columnCount}
-        renderItem={paint => <ChecklistRow paint={paint} />}
+        renderItem={paint => <ChecklistRow paint={paint} onToggle={toggleOwned} />}
       />
     </Screen>
   );

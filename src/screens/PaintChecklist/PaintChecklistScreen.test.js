@@ -27,11 +27,30 @@ test('one tap adds a paint and updates the owned count', async () => {
   await expectStoredItems([['Abaddon Black', 1]]);
 });
 
-test('unticking an owned paint can be undone', async () => {
+test('unchecking an owned paint can be undone', async () => {
   const { press, expectStoredItems } = await openChecklist(seedTwoPots);
 
   await press(/Abaddon Black/, 'checkbox');
   await expectStoredItems([]);
+  await press('Undo');
+
+  await expectStoredItems([['Abaddon Black', 2]]);
+});
+
+test('unchecking and checking again keeps the quantity', async () => {
+  const { press, expectStoredItems } = await openChecklist(seedTwoPots);
+
+  await press(/Abaddon Black/, 'checkbox');
+  await press(/Abaddon Black/, 'checkbox');
+
+  await expectStoredItems([['Abaddon Black', 2]]);
+});
+
+test('Undo after checking again adds no pot', async () => {
+  const { press, expectStoredItems } = await openChecklist(seedTwoPots);
+  await press(/Abaddon Black/, 'checkbox');
+  await press(/Abaddon Black/, 'checkbox');
+
   await press('Undo');
 
   await expectStoredItems([['Abaddon Black', 2]]);

@@ -17,13 +17,13 @@ export function PaintSearchScreen({ navigation }) {
     <Screen isScrollable={false} header={<NavigationHeader title={t('results.search.title')} />}>
       <PaintSearchView
         onSelect={openPaint}
-        noResultsAction={
+        renderMissingPaintAction={initialName => (
           <Button
             label={t('results.search.addCustomPaint')}
             variant="secondary"
-            onPress={() => navigation.navigate('CustomPaintForm')}
+            onPress={() => navigation.navigate('CustomPaintForm', { initialName })}
           />
-        }
+        )}
       />
     </Screen>
   );

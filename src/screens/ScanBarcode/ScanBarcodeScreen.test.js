@@ -104,6 +104,24 @@ test('an unknown code is not linked when its switch is turned off', async () => 
   expect((await readStoredState('catalogOverrides')).barcodeLinks).toEqual([]);
 });
 
+test('an unknown code can be linked without adding a pot', async () => {
+  const { press, readStoredState, expectStoredItems } = await identifyUnknownBarcode();
+
+  await press('Remember without adding');
+
+  expect((await readStoredState('catalogOverrides')).barcodeLinks).toHaveLength(1);
+  await expectStoredItems([]);
+});
+
+test('a code reported while the camera stops opens no sheet', async () => {
+  const { press, feedBarcode } = await scanBarcode(UNKNOWN_BARCODE);
+  await press('New custom paint');
+
+  await feedBarcode(BLACK_BARCODE);
+
+  expect(screen.queryByRole('heading', { name: 'Black' })).toBeNull();
+});
+
 test('a linked code finds its paint', async () => {
   await scanBarcode(UNKNOWN_BARCODE, ({ catalogOverrides }) =>
     catalogOverrides.linkBarcode(UNKNOWN_BARCODE, MEPHISTON_RED.id),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../components/overlays/useOverlays';
@@ -12,9 +13,10 @@ import { BarcodeForm } from './BarcodeForm';
 /** Takes a scanned or typed code through its sheets and adds the paint to `purchaseLog`. */
 export function useBarcodeScanning({ purchases, addPaint }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const catalog = useCatalog();
   const { haptics } = useServices();
-  const { showSheet } = useOverlays();
+  const { showSheet, showToast } = useOverlays();
   const confirmPaint = usePaintConfirmation();
   const identifyPaint = useUnknownPaintPrompt();
   const linkBarcode = useStoreState('catalogOverrides', state => state.linkBarcode);
@@ -38,7 +40,8 @@ export function useBarcodeScanning({ purchases, addPaint }) {
     });
     if (!answer) return;
     if (answer.shouldLinkBarcode) linkBarcode(barcode, paint.id);
-    addPaint(paint, answer.quantity);
+    if (answer.quantity > 0) addPaint(paint, answer.quantity);
+    else showToast({ message: t('scanning.barcode.linked', { name: paint.name }) });
   }
 
   async function runWhilePaused(runTask) {
@@ -51,6 +54,8 @@ export function useBarcodeScanning({ purchases, addPaint }) {
   }
 
   function handleScan(barcode) {
+    // The camera stops asynchronously, so it can still report a code after the screen is left.
+    if (!navigation.isFocused()) return;
     if (!acceptScan(barcode, { timestamp: Date.now(), isPaused: isPaused.current })) return;
     haptics.triggerLightImpact();
     runWhilePaused(() => processBarcode(barcode));

@@ -1,7 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,32 +8,31 @@ import { GroupedList } from '../../components/GroupedList';
 import { IconButton } from '../../components/IconButton';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
-import { useCatalog } from '../../modules/app/useCatalog';
-import { useStoreState } from '../../modules/app/useStores';
-import { formatShoppingList, groupShoppingItems } from '../../modules/shopping/shoppingList';
+import { formatShoppingList } from '../../modules/shopping/shoppingList';
 import { createBrandListGroup } from '../shared/inventory/createBrandListGroup';
+import { PurchaseCard } from '../shared/inventory/PurchaseCard';
 import { useListColumnCount } from '../shared/inventory/useListColumnCount';
+import { useShoppingListAddition } from '../shared/inventory/useShoppingListAddition';
 import { usePaintSelection } from '../shared/paintSearch/usePaintSelection';
 import { useCopyText } from '../shared/useCopyText';
 import { ShoppingRow } from './ShoppingRow';
+import { useShoppingList } from './useShoppingList';
 
 export function ShoppingListScreen() {
   const { t } = useTranslation();
-  const catalog = useCatalog();
   const copyText = useCopyText();
   const selectPaint = usePaintSelection();
   const columnCount = useListColumnCount();
-  const items = useStoreState('shopping', state => state.items);
-  const addPaints = useStoreState('shopping', state => state.addPaints);
-  const brandGroups = useMemo(() => groupShoppingItems(items, catalog), [items, catalog]);
+  const addToShoppingList = useShoppingListAddition();
+  const { purchaseLog, listedGroups, visibleGroups } = useShoppingList();
   const addLabel = t('inventory.shopping.addToList');
 
   async function addPaintFromSearch() {
     const paint = await selectPaint({ title: addLabel });
-    if (paint) addPaints([paint]);
+    if (paint) addToShoppingList(paint);
   }
 
-  if (items.length === 0) {
+  if (visibleGroups.length === 0) {
     return (
       <Screen isWide header={<NavigationHeader title={t('inventory.shopping.title')} />}>
         <EmptyState
@@ -62,17 +60,21 @@ export function ShoppingListScreen() {
         </NavigationHeader>
       }
       footer={
-        <Button
-          label={t('inventory.shopping.copy')}
-          icon={Copy}
-          onPress={() => copyText(formatShoppingList(brandGroups))}
-        />
+        <>
+          <PurchaseCard purchaseLog={purchaseLog} />
+          <Button
+            label={t('inventory.shopping.copy')}
+            icon={Copy}
+            isDisabled={listedGroups.length === 0}
+            onPress={() => copyText(formatShoppingList(listedGroups))}
+          />
+        </>
       }
     >
       <GroupedList
-        groups={brandGroups.map(group => createBrandListGroup(group, t))}
+        groups={visibleGroups.map(group => createBrandListGroup(group, t))}
         columnCount={columnCount}
-        renderItem={paint => <ShoppingRow paint={paint} />}
+        renderItem={paint => <ShoppingRow paint={paint} purchaseLog={purchaseLog} />}
       />
     </Screen>
   );

@@ -1,29 +1,47 @@
 import { screen } from '@testing-library/react-native';
-import { MEPHISTON_RED } from '../../../test/fixtures/paints';
+import { KHORNE_RED, MEPHISTON_RED } from '../../../test/fixtures/paints';
 import { renderInventory } from '../../../test/inventorySteps';
 
-async function openShoppingList() {
-  const app = await renderInventory(({ shopping }) => shopping.addPaints([MEPHISTON_RED]));
-  await app.press('To buy · 1');
+async function openShoppingList(paints = [MEPHISTON_RED]) {
+  const app = await renderInventory(({ shopping }) => shopping.addPaints(paints));
+  await app.press(`To buy · ${paints.length}`);
   return app;
 }
 
-test('ticking a paint moves it into the inventory', async () => {
-  const { press, expectStoredItems } = await openShoppingList();
+test('checking a paint moves it into the inventory', async () => {
+  const { press, expectStoredItems, readStoredState } = await openShoppingList();
 
   await press('Bought Mephiston Red', 'checkbox');
 
-  expect(screen.getByRole('heading', { name: 'Nothing to buy' })).toBeOnTheScreen();
   await expectStoredItems([['Mephiston Red', 1]]);
+  expect((await readStoredState('shopping')).items).toEqual([]);
 });
 
-test('Undo moves a ticked paint back to the list', async () => {
+test('a bought paint keeps its row, checked', async () => {
+  const { press } = await openShoppingList();
+
+  await press('Bought Mephiston Red', 'checkbox');
+
+  expect(screen.getByRole('checkbox', { name: 'Bought Mephiston Red' })).toBeChecked();
+});
+
+test('unchecking a bought paint reverts that purchase, not the latest one', async () => {
+  const { press, expectStoredItems } = await openShoppingList([MEPHISTON_RED, KHORNE_RED]);
+  await press('Bought Mephiston Red', 'checkbox');
+  await press('Bought Khorne Red', 'checkbox');
+
+  await press('Bought Mephiston Red', 'checkbox');
+
+  await expectStoredItems([['Khorne Red', 1]]);
+});
+
+test('Undo moves a bought paint back to the list', async () => {
   const { press, expectStoredItems } = await openShoppingList();
   await press('Bought Mephiston Red', 'checkbox');
 
-  await press('Undo');
+  await press('Undo adding Mephiston Red');
 
-  expect(screen.getByRole('checkbox', { name: 'Bought Mephiston Red' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Bought Mephiston Red' })).not.toBeChecked();
   await expectStoredItems([]);
 });
 
@@ -54,4 +72,13 @@ test('Copy as text puts the list on the clipboard', async () => {
   expect(services.clipboard.copyText).toHaveBeenCalledWith(
     'Citadel\n- Mephiston Red (Base, 21-03)',
   );
+});
+
+test('Copy as text leaves out a bought paint', async () => {
+  const { press, services } = await openShoppingList([MEPHISTON_RED, KHORNE_RED]);
+  await press('Bought Mephiston Red', 'checkbox');
+
+  await press('Copy as text');
+
+  expect(services.clipboard.copyText).toHaveBeenCalledWith('Citadel\n- Khorne Red (Base, 21-04)');
 });

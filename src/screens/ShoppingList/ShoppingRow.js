@@ -8,36 +8,30 @@ import { useOverlays } from '../../components/overlays/useOverlays';
 import { PaintRow } from '../../components/PaintRow';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../components/theme/scales';
 import { Touchable } from '../../components/Touchable';
-import { useServices } from '../../modules/app/useServices';
-import { useStores } from '../../modules/app/useStores';
-import { purchasePaint, revertPurchase } from '../../modules/shopping/purchasePaint';
+import { useStores, useStoreState } from '../../modules/app/useStores';
+import { isOnShoppingList } from '../../modules/shopping/shoppingSelectors';
 import { joinDetails } from '../../utils/joinDetails';
 import { OwnedBadge } from '../shared/OwnedBadge';
 
-export function ShoppingRow({ paint }) {
+export function ShoppingRow({ paint, purchaseLog }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useOverlays();
-  const { haptics } = useServices();
-  const stores = useStores();
+  const { shopping } = useStores();
+  const isBought = useStoreState('shopping', state => !isOnShoppingList(state, paint.id));
   const { name } = paint;
 
-  function markAsBought() {
-    const purchase = purchasePaint(stores, paint);
-    haptics.triggerLightImpact();
-    showToast({
-      message: t('inventory.addedToShelf', { name }),
-      actionLabel: t('common.undo'),
-      onAction: () => revertPurchase(stores, purchase),
-    });
+  function toggleBought() {
+    if (isBought) purchaseLog.undoPurchase(paint);
+    else purchaseLog.addPaint(paint);
   }
 
   function removeFromList() {
-    stores.shopping.getState().removePaint(paint.id);
+    shopping.getState().removePaint(paint.id);
     showToast({
       message: t('inventory.removed', { name }),
       actionLabel: t('common.undo'),
-      onAction: () => stores.shopping.getState().addPaints([paint]),
+      onAction: () => shopping.getState().addPaints([paint]),
     });
   }
 
@@ -45,16 +39,17 @@ export function ShoppingRow({ paint }) {
     <View style={styles.row}>
       <Touchable
         role="checkbox"
-        aria-checked={false}
+        aria-checked={isBought}
         aria-label={t('inventory.shopping.bought', { name })}
-        onPress={markAsBought}
+        onPress={toggleBought}
         style={styles.checkbox}
       >
-        <Checkmark />
+        <Checkmark isChecked={isBought} />
       </Touchable>
       <PaintRow
         paint={paint}
         subtitle={joinDetails(paint.line, paint.sku)}
+        isMuted={isBought}
         badge={<OwnedBadge paintId={paint.id} />}
         onPress={() => navigation.navigate('PaintDetail', { paintId: paint.id })}
         action={
@@ -62,6 +57,7 @@ export function ShoppingRow({ paint }) {
             label={t('inventory.shopping.remove', { name })}
             icon={X}
             variant="subtle"
+            isDisabled={isBought}
             onPress={removeFromList}
           />
         }

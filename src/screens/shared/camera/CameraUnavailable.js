@@ -1,6 +1,7 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SPACING } from '../../../components/theme/scales';
@@ -10,8 +11,9 @@ import { useServices } from '../../../modules/app/useServices';
 export function CameraUnavailable({ isDenied, onRetry, children }) {
   const { t } = useTranslation();
   const { links } = useServices();
+  const insets = useSafeAreaInsets();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
       <EmptyState
         icon={CameraOff}
         title={t(isDenied ? 'common.camera.deniedTitle' : 'common.camera.failedTitle')}

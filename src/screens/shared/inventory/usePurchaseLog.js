@@ -3,7 +3,7 @@ import { useServices } from '../../../modules/app/useServices';
 import { useStores } from '../../../modules/app/useStores';
 import { purchasePaint, revertPurchase } from '../../../modules/shopping/purchasePaint';
 
-/** Adds paints to the inventory and keeps the adds made on this screen, to undo them last first. */
+/** Adds paints to the inventory and keeps the adds made on this screen, so that they can be undone. */
 export function usePurchaseLog() {
   const stores = useStores();
   const { haptics } = useServices();
@@ -15,10 +15,12 @@ export function usePurchaseLog() {
     haptics.triggerLightImpact();
   }
 
-  function undoLastPurchase() {
-    revertPurchase(stores, purchases.at(-1));
-    setPurchases(purchases.slice(0, -1));
+  /** Reverts the latest add of `paint`. */
+  function undoPurchase(paint) {
+    const purchase = purchases.findLast(candidate => candidate.paint.id === paint.id);
+    revertPurchase(stores, purchase);
+    setPurchases(purchases.filter(candidate => candidate !== purchase));
   }
 
-  return { purchases, addPaint, undoLastPurchase };
+  return { purchases, addPaint, undoPurchase };
 }

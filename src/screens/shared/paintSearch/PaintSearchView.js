@@ -15,9 +15,11 @@ import { usePaintSearch } from './usePaintSearch';
  * A catalog search field above its results.
  *
  * @param onSelect Called with the paint of a tapped row.
- * @param renderAction Optional; returns the control beside a paint's row.
+ * @param renderAction Optional; returns the control beside a paint's row. Its second argument
+ *   selects the query, so that the next keystroke replaces it.
  * @param idleContent Optional; replaces the hint that is shown while the field is empty.
- * @param noResultsAction Optional; the button below "No paints found".
+ * @param renderMissingPaintAction Optional; given the query, returns a button for a paint that the
+ *   catalog lacks. It follows the results or "No paints found".
  */
 export function PaintSearchView({
   initialQuery,
@@ -25,16 +27,21 @@ export function PaintSearchView({
   onSelect,
   renderAction,
   idleContent,
-  noResultsAction,
+  renderMissingPaintAction,
 }) {
   const { t } = useTranslation();
   const { query, setQuery, searchedQuery, paints } = usePaintSearch(initialQuery);
   const isIdle = searchedQuery === '';
   const listRef = useRef(null);
+  const inputRef = useRef(null);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [searchedQuery]);
+
+  function selectQuery() {
+    inputRef.current.setSelection?.(0, query.length);
+  }
 
   const emptyState = isIdle ? (
     <EmptyState
@@ -47,14 +54,14 @@ export function PaintSearchView({
       icon={SearchX}
       title={t('common.paintSearch.noResultsTitle')}
       message={t('common.paintSearch.noResultsMessage', { query: searchedQuery })}
-    >
-      {noResultsAction}
-    </EmptyState>
+    />
   );
 
   return (
     <View style={styles.view}>
       <SearchField
+        ref={inputRef}
+        selectTextOnFocus
         placeholder={t('common.paintSearch.placeholder')}
         value={query}
         onChangeText={setQuery}
@@ -70,12 +77,15 @@ export function PaintSearchView({
           data={paints}
           keyExtractor={paint => paint.id}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           ListEmptyComponent={emptyState}
+          ListFooterComponent={renderMissingPaintAction?.(searchedQuery)}
+          ListFooterComponentStyle={styles.footer}
           renderItem={({ item: paint }) => (
             <PaintRow
               paint={paint}
               badge={<OwnedBadge paintId={paint.id} />}
-              action={renderAction?.(paint)}
+              action={renderAction?.(paint, selectQuery)}
               onPress={() => onSelect(paint)}
             />
           )}
@@ -87,5 +97,6 @@ export function PaintSearchView({
 
 const styles = StyleSheet.create({
   view: { flex: 1 },
+  footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   field: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
 });

@@ -9,6 +9,7 @@ import { usePaintMatcher } from '../../../modules/app/usePaintMatcher';
 import { useStores } from '../../../modules/app/useStores';
 import { findNearDuplicates } from '../../../modules/inventory/findNearDuplicates';
 import { getOwnedPaintIds } from '../../../modules/inventory/inventorySelectors';
+import { formatDeltaE } from '../../../utils/color/formatDeltaE';
 
 // More rows would push the add button off a small phone's screen.
 const COLLAPSED_ROW_COUNT = 2;
@@ -37,7 +38,7 @@ export function NearDuplicates({ paint }) {
           sampleHex={paint.hex}
           trailing={
             <Text variant="captionStrong">
-              {t('scanning.confirmation.deltaE', { deltaE: match.deltaE.toFixed(2) })}
+              {t('scanning.confirmation.deltaE', { deltaE: formatDeltaE(match.deltaE) })}
             </Text>
           }
         />

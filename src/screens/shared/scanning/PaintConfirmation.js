@@ -45,6 +45,13 @@ export function PaintConfirmation({ paint, purchases, unknownBarcode, onConfirm 
           label={t('scanning.confirmation.add')}
           onPress={() => onConfirm({ quantity, shouldLinkBarcode })}
         />
+        {shouldLinkBarcode && (
+          <Button
+            label={t('scanning.confirmation.linkOnly')}
+            variant="secondary"
+            onPress={() => onConfirm({ quantity: 0, shouldLinkBarcode })}
+          />
+        )}
         {purchases.length > 0 && <PurchaseSummary purchases={purchases} />}
       </View>
     </>
