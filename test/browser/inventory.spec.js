@@ -141,6 +141,21 @@ test('after an add from search, typing replaces the query', async ({ app, page }
   await expect(page.getByRole('searchbox')).toHaveValue('nuln');
 });
 
+test('fast typing that shortens and lengthens the results keeps the screen', async ({
+  app,
+  page,
+}) => {
+  await openInventory(app);
+  await app.tap('Add paint');
+  await page.getByRole('searchbox').fill('khorne');
+  await expect(app.getControl('Add Khorne Red')).toBeVisible();
+
+  await page.getByRole('searchbox').selectText();
+  await page.keyboard.type('nuln');
+
+  await expect(app.getControl('Add Nuln Oil')).toBeVisible();
+});
+
 test('a swipe deletes an item, and Undo restores it with its quantity', async ({ app, page }) => {
   await openInventory(app, { demo: 'standard' });
   const stepper = app.getControl('Increase quantity of Abaddon Black').locator('..');
