@@ -9,6 +9,7 @@ import { isOnEdge } from './isOnEdge';
 import { mergeShadedClusters } from './mergeShadedClusters';
 import { CELL_BATCH_SIZE, sampleGrid } from './sampleGrid';
 import { selectPinCell } from './selectPinCell';
+import { separatePins } from './separatePins';
 import { computeShadingInvariantPosition } from './shadingInvariantPosition';
 
 const MAXIMUM_COLOR_COUNT = 8;
@@ -48,6 +49,7 @@ function selectMainColors(colors, totalCellCount) {
   const candidates = colors
     .map(({ pinCell, cells }) => ({
       pinCell,
+      cells,
       areaShare: cells.length / totalCellCount,
       chroma: convertRgbToOklch(pinCell.rgb).chroma,
     }))
@@ -95,5 +97,5 @@ export async function findPalette(image, { region, lightingReference, onProgress
     { batchSize: 1, onProgress: trackStage(stageCount - 1) },
   );
   const colors = selectMainColors(await mergeShadedClusters(grid, clusters), subjectCells.length);
-  return colors.map(({ pinCell: { x, y, rgb } }) => ({ x, y, rgb }));
+  return separatePins(grid, colors).map(({ x, y, rgb }) => ({ x, y, rgb }));
 }

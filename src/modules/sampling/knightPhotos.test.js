@@ -3,6 +3,7 @@ import { decodeFixtureImage } from '../../../test/fixtures/decodeFixtureImage';
 import { computeDeltaE } from '../../utils/color/computeDeltaE';
 import { convertRgbToLab } from '../../utils/color/convertRgbToLab';
 import { computeMedian } from '../../utils/computePercentile';
+import { computePointDistance } from '../../utils/geometry/computePointDistance';
 import { applyLightingReference } from './correctLighting';
 import { findPalette } from './findPalette';
 import { samplePixels } from './samplePixels';
@@ -50,16 +51,25 @@ describe.each([
   ['knight.jpg', true],
   ['knight-warm-lamp.jpg', true],
 ])('the palette of %s, corrected: %s', (fileName, isCorrected) => {
+  let pins;
   let computePinDistances;
 
   beforeAll(async () => {
     const { image, lightingReference, sampleLab } = await loadPhoto(fileName, { isCorrected });
-    const pins = await findPalette(image, { lightingReference });
+    pins = await findPalette(image, { lightingReference });
     computePinDistances = point => pins.map(pin => computeDeltaE(sampleLab(pin), sampleLab(point)));
   });
 
   test.each(Object.entries(LIT_POINT_BY_PAINT))('includes the %s once', (_, point) => {
     expect(computePinDistances(point).filter(deltaE => deltaE < 7)).toHaveLength(1);
+  });
+
+  test('has no two pins within 200 pixels, where one would hide the other', () => {
+    const distances = pins.flatMap((pin, index) =>
+      pins.slice(index + 1).map(otherPin => computePointDistance(pin, otherPin)),
+    );
+
+    expect(Math.min(...distances)).toBeGreaterThan(200);
   });
 
   test('does not include the paper', () => {
