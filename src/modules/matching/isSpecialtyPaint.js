@@ -21,11 +21,14 @@ export const CORE_LINES = {
   ],
 };
 
+const SPECIALTY_LINE_PATTERN = /\b(air|airbrush|artist|artistic|studio|fluid)\b/i;
+
 /**
  * True for a catalog paint outside its brand's CORE_LINES, such as an airbrush, fine art or
- * boxed-set paint. A brand with no entry has no specialty paints.
+ * boxed-set paint. For a brand with no entry, the name of the line decides.
  */
 export function isSpecialtyPaint({ brandId, line, isCustom }) {
+  if (isCustom) return false;
   const coreLines = CORE_LINES[brandId];
-  return Boolean(coreLines) && !isCustom && !coreLines.includes(line);
+  return coreLines ? !coreLines.includes(line) : SPECIALTY_LINE_PATTERN.test(line);
 }
