@@ -4,6 +4,7 @@ import { seedFirstLaunch } from '../demo/seedFirstLaunch';
 import { clearBrowserData } from '../services/browser/browserDatabase';
 import { createBrowserServices } from '../services/browser/createBrowserServices';
 import { createSimulatedDevice } from '../services/createSimulatedDevice';
+import { cancelClickAfterDrag } from './cancelClickAfterDrag';
 import { createServiceFaults } from './createServiceFaults';
 import { readLaunchOptions } from './readLaunchOptions';
 import { simulateFontScale } from './simulateFontScale';
@@ -28,6 +29,7 @@ async function startApp() {
   if (options.fontScale !== 1) simulateFontScale(options.fontScale);
   simulateSwipeScrolling();
   simulateTwoFingerGestures();
+  cancelClickAfterDrag();
 
   createRoot(document.getElementById('root')).render(<App services={services} />);
   Object.assign(window.preview, { services, faults });
