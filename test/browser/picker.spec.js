@@ -2,6 +2,7 @@ import { computeDeltaE } from '../../src/utils/color/computeDeltaE';
 import { createColorFromHex } from '../../src/utils/color/createColor';
 import { getPoint } from './support/createTouchscreen';
 import { expect, test } from './support/fixtures';
+import { getMatchRows } from './support/paintSteps';
 import {
   getPhoto,
   getSampleHeading,
@@ -151,6 +152,44 @@ test('the sampled point stays visible above the sheet', async ({ app, page }) =>
   expect(markerPoint.y).toBeLessThan((await getSampleHeading(app).boundingBox()).y - 30);
 });
 
+test('the sheet returns to its half height when Fine position is turned off', async ({ app }) => {
+  await app.open();
+  await openPhoto(app);
+  await tapPhoto(app, KNIGHT_POINTS.armour);
+  await app.tap('Fine position');
+  await expect(app.getControl('Shades')).toBeHidden();
+
+  await app.tap('Fine position');
+
+  await expect(app.getControl('Shades')).toBeInViewport();
+});
+
+test('a new sample scrolls the side panel back to its header', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await app.open();
+  await openPhoto(app);
+  await tapPhoto(app, KNIGHT_POINTS.armour);
+  await page.getByText(app.t('results.accuracy')).scrollIntoViewIfNeeded();
+
+  await tapPhoto(app, KNIGHT_POINTS.shield);
+
+  await expect(getSampleHeading(app)).toBeInViewport();
+});
+
+test('dragging the sheet with a mouse does not open the row under it', async ({ app, page }) => {
+  await app.open();
+  await openPhoto(app);
+  await tapPhoto(app, KNIGHT_POINTS.armour);
+  const { x, y } = await getPoint(getMatchRows(app).first());
+  await page.mouse.move(x, y);
+
+  await page.mouse.down();
+  await page.mouse.move(x, y - 150, { steps: 15 });
+  await page.mouse.up();
+
+  await expect(app.getControl('Show more of the photo')).toBeVisible();
+});
+
 test('a Display P3 photo is sampled in sRGB', async ({ app }) => {
   await app.open();
   await openPhoto(app, 'display-p3-C8321E.png');
@@ -176,11 +215,11 @@ test('a palette pin can be dragged', async ({ app, page }) => {
   await app.open();
   await openPhoto(app);
   await app.tap('Find palette');
-  await page.getByText(/Drag a pin/).waitFor();
+  await page.getByText(app.t('picker.palette.hint')).waitFor();
   await app.waitUntilIdle();
   const markers = page.getByTestId('photoMarker');
   const pinCount = await markers.count();
-  const endPoint = { x: 330, y: 200 };
+  const endPoint = await getPoint(getPhoto(app), { x: 0.9, y: 0.7 });
 
   await app.touch.drag(await getPoint(markers.first()), endPoint);
   await app.waitUntilIdle();

@@ -1,4 +1,5 @@
 import { getPoint } from '../../../test/browser/support/createTouchscreen';
+import { getMatchRows, matchHex } from '../../../test/browser/support/paintSteps';
 import {
   getPhoto,
   KNIGHT_POINTS,
@@ -19,22 +20,22 @@ async function openCamera(app) {
   await app.tap(app.t('common.photo.camera'));
 }
 
-async function submitHex(app, text) {
-  await app.openTab('picker');
-  await app.page.getByLabel(app.t('picker.source.hexLabel')).fill(text);
-  await app.tap(app.t('picker.source.matchHex'));
-}
-
 async function startLightingFix(app) {
   await openPhoto(app, 'knight-warm-lamp.jpg');
   await app.tap(app.t('picker.lighting.title'));
   await app.waitUntilIdle();
 }
 
+async function findPalette(app) {
+  await openPhoto(app);
+  await app.tap(app.t('picker.palette.find'));
+  await app.page.getByText(app.t('picker.palette.hint')).waitFor();
+}
+
 export const scenes = [
   { name: 'source', run: app => app.openTab('picker') },
-  { name: 'invalid-hex', run: app => submitHex(app, '#12345G') },
-  { name: 'hex', options, run: app => submitHex(app, '9a1115') },
+  { name: 'invalid-hex', run: app => matchHex(app, '#12345G') },
+  { name: 'hex', options, run: app => matchHex(app, '9a1115') },
   { name: 'camera', run: openCamera },
   { name: 'camera-denied', options: { device: { isCameraDenied: true } }, run: openCamera },
   { name: 'camera-missing', options: { device: { hasCamera: false } }, run: openCamera },
@@ -102,13 +103,14 @@ export const scenes = [
       await tapPhoto(app, KNIGHT_POINTS.armour);
     },
   },
+  { name: 'palette', options, run: findPalette },
   {
-    name: 'palette',
+    name: 'palette-swap',
     options,
     async run(app) {
-      await openPhoto(app);
-      await app.tap(app.t('picker.palette.find'));
-      await app.page.getByText(app.t('picker.palette.hint')).waitFor();
+      await findPalette(app);
+      await app.waitUntilIdle();
+      await app.tap(getMatchRows(app).first());
     },
   },
 ];

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ColorStrip } from '../../components/ColorStrip';
 import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
+import { useOverlays } from '../../components/overlays/useOverlays';
 import { Text } from '../../components/Text';
 import { RADII, SPACING } from '../../components/theme/scales';
 import { usePaintMatcher } from '../../modules/app/usePaintMatcher';
@@ -14,25 +15,41 @@ import { NoMatches } from '../shared/results/NoMatches';
 import { ResultNote } from '../shared/results/ResultNote';
 import { useResultActions } from '../shared/results/useResultActions';
 import { PaletteRow } from './PaletteRow';
+import { PinCandidates } from './PinCandidates';
 import { ReplaceDiscontinuedButton } from './ReplaceDiscontinuedButton';
 
-/** The pins of Find palette, each with its best match. `tool` comes from usePaletteTool. */
+/** The pins of Find palette, each with its best or selected match. `tool` comes from usePaletteTool. */
 export function PaletteResults({ tool, matchFilter, photo, isCompact, onNudgePin }) {
   const { t } = useTranslation();
   const matcher = usePaintMatcher();
-  const { openPaint, addEntries } = useResultActions(photo);
+  const { showSheet } = useOverlays();
+  const { addEntries } = useResultActions(photo);
   const { samples, progress } = tool;
   if (progress !== null) {
     return <LoadingState message={t('picker.palette.finding')} progress={progress} />;
   }
 
-  // Every pin has the same candidates, so either all have a match or none has.
-  const filter = { ...matchFilter.filter, limit: 1 };
-  const matches = samples.flatMap(({ color }) => matcher.rankPaints(color.lab, filter));
+  const rankPaints = color => matcher.rankPaints(color.lab, matchFilter.filter);
+  // One filter applies to every pin, so either all have a match or none has.
+  const matches = samples.flatMap(({ color, paintId }) => {
+    const candidates = rankPaints(color);
+    return candidates.find(match => match.paint.id === paintId) ?? candidates.slice(0, 1);
+  });
   const entries = matches.map((match, index) => {
     const { color, samplePoint } = samples[index];
     return { ...match, sample: color, samplePoint };
   });
+
+  async function swapPaint(index) {
+    const { color } = samples[index];
+    const paintId = await showSheet({
+      title: t('picker.palette.swapTitle', { number: index + 1 }),
+      renderContent: close => (
+        <PinCandidates color={color} candidates={rankPaints(color)} onSelect={close} />
+      ),
+    });
+    if (paintId) tool.selectPaint(index, paintId);
+  }
 
   function movePin(index) {
     tool.selectPin(index);
@@ -80,7 +97,7 @@ export function PaletteResults({ tool, matchFilter, photo, isCompact, onNudgePin
               match={match}
               onMove={() => movePin(index)}
               onRemove={() => tool.removePin(index)}
-              onOpenPaint={openPaint}
+              onSwapPaint={() => swapPaint(index)}
             />
           ))}
           {matches.length > 0 ? (

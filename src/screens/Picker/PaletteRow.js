@@ -7,8 +7,8 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../components/theme/scales';
 import { Touchable } from '../../components/Touchable';
 import { MatchRow } from '../shared/results/MatchRow';
 
-/** One numbered pin with its best `match`. */
-export function PaletteRow({ number, color, match, onMove, onRemove, onOpenPaint }) {
+/** One numbered pin with its `match`. */
+export function PaletteRow({ number, color, match, onMove, onRemove, onSwapPaint }) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -23,7 +23,7 @@ export function PaletteRow({ number, color, match, onMove, onRemove, onOpenPaint
         <MatchRow
           {...match}
           color={color}
-          onPress={() => onOpenPaint(match.paint)}
+          onPress={onSwapPaint}
           action={
             <IconButton
               label={t('picker.palette.removePin', { number })}

@@ -15,8 +15,9 @@ import { PhotoStage } from '../shared/sampling/PhotoStage';
 import { SamplingInstructions } from '../shared/sampling/SamplingInstructions';
 import { usePhotoSampling } from '../shared/sampling/usePhotoSampling';
 import { usePhotoViewport } from '../shared/sampling/usePhotoViewport';
+import { COMPACT_SHEET_HEIGHT } from './computeSnapPoints';
 import { PaletteResults } from './PaletteResults';
-import { COMPACT_SHEET_HEIGHT, ResultsSheet } from './ResultsSheet';
+import { ResultsSheet } from './ResultsSheet';
 import { SampleResults } from './SampleResults';
 import { SidePanel } from './SidePanel';
 import { useLightingHint } from './useLightingHint';
@@ -41,6 +42,7 @@ export function PhotoPicker({ source, onClose }) {
   const resultsTool = paletteTool.isOpen ? paletteTool : sampleTool;
   const tool = lightingTool.isSelecting ? lightingTool : resultsTool;
   const hasResults = !lightingTool.isSelecting && (paletteTool.isOpen || sample !== null);
+  const contentKey = paletteTool.isOpen ? 'palette' : sample?.color.hex;
   const isHintVisible = useLightingHint(sample) && tool === sampleTool && !isNudging;
 
   const viewport = usePhotoViewport({
@@ -106,13 +108,14 @@ export function PhotoPicker({ source, onClose }) {
       >
         {isHintVisible && <MediaHint message={t('picker.lighting.hint')} />}
       </PhotoStage>
-      {isTablet && <SidePanel>{renderPanelContent(false)}</SidePanel>}
+      {isTablet && <SidePanel contentKey={contentKey}>{renderPanelContent(false)}</SidePanel>}
       {!isTablet && !hasResults && (
         <BottomPanel onHeightChange={setPanelHeight}>{renderPanelContent(false)}</BottomPanel>
       )}
       {!isTablet && hasResults && (
         <ResultsSheet
           stageHeight={viewport.layout.stage.bottom}
+          contentKey={contentKey}
           isCollapsed={isNudging}
           onHeightChange={setPanelHeight}
           renderContent={renderPanelContent}

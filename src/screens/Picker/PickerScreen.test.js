@@ -147,6 +147,14 @@ describe('lighting', () => {
     expect(screen.getByText('Before the fix: #EDBE67')).toBeOnTheScreen();
   });
 
+  test('the lighting hint is not shown for a corrected sample', async () => {
+    await renderCorrectedPaper();
+
+    await findSampleHeading('#F1F1F1');
+
+    expect(screen.queryByText(/Taken under a lamp/)).toBeNull();
+  });
+
   test('the correction can be turned off', async () => {
     const app = await renderCorrectedPaper();
 
@@ -191,6 +199,17 @@ describe('palette', () => {
     await pressButton(app, 'Remove pin 2');
 
     expect(screen.getByRole('button', { name: 'Add all 2 to project…' })).toBeOnTheScreen();
+  });
+
+  test("a pin's paint can be swapped for another match", async () => {
+    const app = await renderPhoto({ hex: MECHRITE_RED.hex });
+    await pressButton(app, 'Find palette', 'switch');
+    await app.user.press(await screen.findByText('Mechrite Red'));
+
+    await pressButton(app, /Mephiston Red/);
+
+    expect(await screen.findByRole('button', { name: 'Remove pin 1' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /ΔE/ })).toHaveTextContent(/Mephiston Red/);
   });
 
   test('a discontinued match is replaced in one tap', async () => {

@@ -1,81 +1,52 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import clamp from 'lodash/clamp';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SheetHandle } from '../../components/overlays/SheetHandle';
 import { createUseStyles } from '../../components/theme/createUseStyles';
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../components/theme/scales';
-import { Touchable } from '../../components/Touchable';
+import { RADII, SPACING } from '../../components/theme/scales';
 import { TOOLBAR_HEIGHT } from '../shared/sampling/usePhotoViewport';
-
-export const COMPACT_SHEET_HEIGHT = 184;
-
-const COMPACT_INDEX = 0;
-const HALF_INDEX = 1;
-const HALF_HEIGHT_FRACTION = 0.56;
-// Leaves room for one match below the header, the tabs and the chips.
-const MIN_HALF_HEIGHT = 290;
-// The strip of photo that keeps the sampled point visible above the expanded sheet.
-const MIN_PHOTO_HEIGHT = 64;
+import { COMPACT_INDEX, computeSnapPoints, HALF_INDEX } from './computeSnapPoints';
+import { ResultsSheetHandle } from './ResultsSheetHandle';
+import { useScrollReset } from './useScrollReset';
+import { useSnapIndex } from './useSnapIndex';
 
 /**
  * The results on a phone: a sheet with a compact, a half and an expanded height.
  *
- * @param isCollapsed Moves the sheet to its compact height when it becomes true.
+ * @param isCollapsed A change moves the sheet to its compact height, or back to its half height.
+ * @param contentKey A change scrolls the content to its top.
  * @param renderContent Given `isCompact`.
  */
-export function ResultsSheet({ stageHeight, isCollapsed, onHeightChange, renderContent }) {
-  const { t } = useTranslation();
+export function ResultsSheet({
+  stageHeight,
+  isCollapsed,
+  contentKey,
+  onHeightChange,
+  renderContent,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
-  const sheetRef = useRef(null);
-  const [initialIndex] = useState(isCollapsed ? COMPACT_INDEX : HALF_INDEX);
-  const [snapIndex, setSnapIndex] = useState(initialIndex);
+  const scrollViewRef = useScrollReset(contentKey);
+  const restingIndex = isCollapsed ? COMPACT_INDEX : HALF_INDEX;
+  const animatedIndex = useSharedValue(restingIndex);
+  const [snapIndex, setSnapIndex] = useSnapIndex(animatedIndex, restingIndex);
 
-  const snapPoints = useMemo(() => {
-    const expandedHeight = stageHeight - insets.top - TOOLBAR_HEIGHT - MIN_PHOTO_HEIGHT;
-    const halfHeight = clamp(
-      stageHeight * HALF_HEIGHT_FRACTION,
-      MIN_HALF_HEIGHT,
-      expandedHeight - SPACING.xxl,
-    );
-    const compactHeight = Math.min(COMPACT_SHEET_HEIGHT * fontScale, halfHeight - SPACING.xxl);
-    return [compactHeight, halfHeight, expandedHeight];
-  }, [fontScale, insets.top, stageHeight]);
-  const isExpanded = snapIndex === snapPoints.length - 1;
+  const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
+  const snapPoints = useMemo(
+    () => computeSnapPoints({ stageHeight, toolbarBottom, fontScale }),
+    [fontScale, stageHeight, toolbarBottom],
+  );
 
   useEffect(() => {
     onHeightChange(snapPoints[snapIndex]);
   }, [onHeightChange, snapIndex, snapPoints]);
 
-  useEffect(() => {
-    if (isCollapsed) sheetRef.current.snapToIndex(COMPACT_INDEX);
-  }, [isCollapsed]);
-
-  const renderHandle = useCallback(
-    () => (
-      <Touchable
-        aria-label={t(isExpanded ? 'picker.collapseResults' : 'picker.expandResults')}
-        onPress={() => sheetRef.current.snapToIndex(isExpanded ? COMPACT_INDEX : snapIndex + 1)}
-        style={styles.handle}
-      >
-        <SheetHandle />
-      </Touchable>
-    ),
-    [isExpanded, snapIndex, styles, t],
-  );
-
-  function trackSnapIndex(index) {
-    if (index >= 0) setSnapIndex(index);
-  }
-
   return (
     <BottomSheet
-      ref={sheetRef}
-      index={initialIndex}
+      index={restingIndex}
+      animatedIndex={animatedIndex}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       // By default the sheet is one accessibility element, which hides its content on iOS.
@@ -83,33 +54,23 @@ export function ResultsSheet({ stageHeight, isCollapsed, onHeightChange, renderC
       accessibilityRole={null}
       accessibilityLabel={null}
       backgroundComponent={null}
-      handleComponent={renderHandle}
-      onAnimate={(_, targetIndex) => trackSnapIndex(targetIndex)}
-      onChange={trackSnapIndex}
+      handleComponent={ResultsSheetHandle}
+      // The content and the photo adapt as soon as the sheet starts to move.
+      onAnimate={(_, targetIndex) => targetIndex >= 0 && setSnapIndex(targetIndex)}
       style={styles.sheet}
     >
-      <BottomSheetScrollView contentContainerStyle={styles.content}>
+      <BottomSheetScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         {renderContent(snapIndex === COMPACT_INDEX)}
       </BottomSheetScrollView>
     </BottomSheet>
   );
 }
 
-const HANDLE_OVERHANG = 24;
-
 const useStyles = createUseStyles(colors => ({
   sheet: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
-  },
-  // The handle's touch target reaches above the sheet, so that the sheet spends little height on it.
-  handle: {
-    width: 120,
-    height: TOUCH_TARGET_SIZE,
-    alignSelf: 'center',
-    marginTop: -HANDLE_OVERHANG,
-    paddingTop: HANDLE_OVERHANG,
   },
   content: { paddingBottom: SPACING.lg },
 }));

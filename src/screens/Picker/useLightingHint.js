@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useStoreState } from '../../modules/app/useStores';
 
-/** True during the first sample that the painter ever takes, and never again. */
+const HINT_DURATION_MS = 8000;
+
+/** True briefly for the first sample that the painter ever takes, unless it is already corrected. */
 export function useLightingHint(sample) {
   const hasSeenHint = useStoreState('settings', state => state.hasSeenLightingHint);
   const updateSettings = useStoreState('settings', state => state.updateSettings);
@@ -9,9 +11,15 @@ export function useLightingHint(sample) {
 
   useEffect(() => {
     if (!sample || hasSeenHint) return;
-    setHintedSample(sample);
+    if (!sample.uncorrectedHex) setHintedSample(sample);
     updateSettings({ hasSeenLightingHint: true });
   }, [hasSeenHint, sample, updateSettings]);
+
+  useEffect(() => {
+    if (!hintedSample) return;
+    const timeoutId = setTimeout(() => setHintedSample(null), HINT_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [hintedSample]);
 
   return sample !== null && sample === hintedSample;
 }

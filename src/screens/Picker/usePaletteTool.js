@@ -5,7 +5,8 @@ import { findPalette } from '../../modules/sampling/findPalette';
 
 /**
  * The PhotoStage tool for Find palette. `progress` is 0-1 during the search and null after it, and
- * `samples` has one sample per pin.
+ * `samples` has one sample per pin, with the `paintId` that the painter selected for it, if any.
+ * Moving a pin discards that selection.
  */
 export function usePaletteTool({ image, sampleTool }) {
   const [palette, setPalette] = useState(null);
@@ -39,6 +40,13 @@ export function usePaletteTool({ image, sampleTool }) {
     setPalette({ pins: setPin(pins, pinIndex, pixel), selectedIndex: pinIndex });
   }
 
+  function selectPaint(pinIndex, paintId) {
+    setPalette({
+      pins: setPin(pins, pinIndex, { ...pins[pinIndex], paintId }),
+      selectedIndex: pinIndex,
+    });
+  }
+
   function removePin(pinIndex) {
     setPalette({ pins: pins.filter((_, index) => index !== pinIndex), selectedIndex: null });
   }
@@ -56,10 +64,14 @@ export function usePaletteTool({ image, sampleTool }) {
     moveActivePixel,
     isOpen: palette !== null,
     progress,
-    samples: pins.map(pixel => createSample(image, pixel, samplingOptions)),
+    samples: pins.map(pin => ({
+      ...createSample(image, pin, samplingOptions),
+      paintId: pin.paintId,
+    })),
     openTool,
     closeTool,
     selectPin: pinIndex => setPalette({ pins, selectedIndex: pinIndex }),
+    selectPaint,
     removePin,
   };
 }

@@ -40,7 +40,7 @@ export function PhotoStage({ sampling, viewport, tool, actions, onClose, childre
   }
 
   function toggleNudging() {
-    if (!isNudging) nudgeActivePixel({ x: 0, y: 0 });
+    if (!isNudging && !tool.activePixel) nudgeActivePixel({ x: 0, y: 0 });
     setIsNudging(!isNudging);
   }
 

@@ -15,6 +15,8 @@ export const TOOLBAR_HEIGHT = 60;
 
 const NUDGE_PAD_HEIGHT = 60;
 const MAX_ZOOM = 16;
+// Leaves most of a short window, such as a split screen, to the photo.
+const MAX_RESERVED_FRACTION = 0.4;
 const MIN_OVERVIEW_HEIGHT = 200;
 const REVEAL_MARGIN = 32;
 
@@ -33,9 +35,10 @@ export function usePhotoViewport({
   isOverview,
 }) {
   const { image, isNudging } = sampling;
-  const coveredHeight = Math.max(panelHeight, reservedHeight) + (isNudging ? NUDGE_PAD_HEIGHT : 0);
   const insets = useSafeAreaInsets();
   const [stageSize, setStageSize] = useState(null);
+  const bottomMargin = Math.min(reservedHeight, (stageSize?.height ?? 0) * MAX_RESERVED_FRACTION);
+  const coveredHeight = Math.max(panelHeight, bottomMargin) + (isNudging ? NUDGE_PAD_HEIGHT : 0);
   const transform = useSharedValue({ scale: 0, x: 0, y: 0 });
   const fittedLayoutRef = useRef(null);
 
@@ -43,9 +46,9 @@ export function usePhotoViewport({
     if (!stageSize) return null;
     const imageSize = { width: image.width, height: image.height };
     const stage = { left: 0, top: insets.top, right: stageSize.width, bottom: stageSize.height };
-    const fitted = fitImage(imageSize, { ...stage, bottom: stage.bottom - reservedHeight });
+    const fitted = fitImage(imageSize, { ...stage, bottom: stage.bottom - bottomMargin });
     return { imageSize, stage, fitted, minScale: fitted.scale, maxScale: fitted.scale * MAX_ZOOM };
-  }, [image, insets.top, reservedHeight, stageSize]);
+  }, [bottomMargin, image, insets.top, stageSize]);
 
   // The part of the stage that no toolbar, nudge pad or panel covers.
   const frame = layout && {
