@@ -47,7 +47,7 @@ export function DashboardScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   sections: { gap: SPACING.md },
-  columns: { flexDirection: 'row' },
+  columns: { minHeight: 276, flexDirection: 'row' },
   wideColumn: { flex: 2 },
   narrowColumn: { flex: 1, flexDirection: 'column', flexWrap: 'nowrap' },
 });

@@ -10,7 +10,9 @@ export function ScanOverlay({ hint, aspectRatio, children }) {
   return (
     <>
       <View style={styles.guide}>
-        <View style={[styles.viewfinder, { aspectRatio }]} />
+        <View style={styles.viewfinderArea}>
+          <View style={[styles.viewfinder, { aspectRatio }]} />
+        </View>
         <MediaHint message={hint} />
       </View>
       <View style={[styles.controls, { paddingBottom: insets.bottom + SPACING.lg }]}>
@@ -31,9 +33,9 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     pointerEvents: 'none',
   },
+  // A separate view, because Yoga applies aspectRatio before maxWidth.
+  viewfinderArea: { width: '72%', maxWidth: 400 },
   viewfinder: {
-    width: '72%',
-    maxWidth: 400,
     borderWidth: 3,
     borderColor: MEDIA_COLORS.foreground,
     borderRadius: RADII.card,
