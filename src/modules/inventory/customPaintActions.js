@@ -15,8 +15,9 @@ export function createCustomPaint(
   }
 }
 
-/** Deletes a custom paint with its inventory and shopping items. Projects keep their snapshot. */
-export function deleteCustomPaint({ catalogOverrides, inventory, shopping }, paint) {
+/** Deletes a custom paint with its inventory and shopping items. Projects keep its last state. */
+export function deleteCustomPaint({ catalogOverrides, inventory, projects, shopping }, paint) {
+  projects.getState().refreshPaintSnapshots(paint);
   inventory.getState().removeItem(paint.id);
   shopping.getState().removePaint(paint.id);
   catalogOverrides.getState().removeCustomPaint(paint.id);

@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
-import { createEntryRecord, detachPhoto, paletteEntrySchema } from './paletteEntry';
+import { createPaintReference } from '../catalog/paintReference';
+import {
+  createEntryRecord,
+  detachPhoto,
+  mapPaintReferences,
+  paletteEntrySchema,
+} from './paletteEntry';
 import { groupEntries } from './paletteGroups';
 import { createProjectRecord, projectFieldsSchema } from './project';
 import { projectPhotoSchema } from './projectPhoto';
@@ -88,13 +94,28 @@ export function createProjectsStore() {
       /**
        * Replaces the palette with `edit(entries)`; both lists are in palette order. The entries of
        * each model part are then made adjacent, so that later edits keep the parts' numbers.
+       * An entry that neither changes nor moves keeps its identity, so its row does not render again.
        */
       editPalette(projectId, edit) {
-        const editedEntries = groupEntries(edit(getProjectEntries(get(), projectId)))
+        const entries = getProjectEntries(get(), projectId);
+        const editedEntries = groupEntries(edit(entries))
           .flatMap(group => group.entries)
-          .map((entry, sortOrder) => v.parse(paletteEntrySchema, { ...entry, sortOrder }));
+          .map((entry, sortOrder) =>
+            entry === entries[sortOrder] && entry.sortOrder === sortOrder
+              ? entry
+              : v.parse(paletteEntrySchema, { ...entry, sortOrder }),
+          );
         const otherEntries = get().entries.filter(entry => entry.projectId !== projectId);
         changeProject(projectId, { entries: [...otherEntries, ...editedEntries] });
+      },
+
+      /** Stores the current name and color of `paint` in every entry that uses it. */
+      refreshPaintSnapshots(paint) {
+        const refreshReference = reference =>
+          reference.paintId === paint.id
+            ? { ...reference, ...createPaintReference(paint) }
+            : reference;
+        set({ entries: get().entries.map(entry => mapPaintReferences(entry, refreshReference)) });
       },
 
       /** Appends one entry per draft; see createEntryRecord. */

@@ -87,3 +87,14 @@ test('a model part keeps its position when its first entry is removed', () => {
     { modelPart: 'Armour' },
   ]);
 });
+
+test('editPalette keeps the identity of an entry that neither changes nor moves', () => {
+  const store = createProjectsStore();
+  const { id } = store.getState().createProject({ name: 'Knight' });
+  store.getState().addEntries(id, [{ paint: MEPHISTON_RED }, { paint: MEPHISTON_RED }]);
+  const [firstEntry] = store.getState().entries;
+
+  store.getState().editPalette(id, entries => entries.slice(0, 1));
+
+  expect(store.getState().entries[0]).toBe(firstEntry);
+});

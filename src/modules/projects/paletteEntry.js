@@ -88,6 +88,15 @@ export function getEntryPaintReferences(entry) {
   return entry.mixture ? entry.mixture.components : [entry];
 }
 
+/** Returns `entry` with `mapReference` applied to each of its paint references. */
+export function mapPaintReferences(entry, mapReference) {
+  if (!entry.mixture) {
+    return mapReference(entry);
+  }
+  const components = entry.mixture.components.map(component => mapReference(component));
+  return { ...entry, mixture: { ...entry.mixture, components } };
+}
+
 /** Returns `entry` without its photo and pin. It keeps its sampled color. */
 export function detachPhoto(entry) {
   return { ...entry, photoId: null, samplePoint: null };

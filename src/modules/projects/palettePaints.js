@@ -1,7 +1,15 @@
 import uniqBy from 'lodash/uniqBy';
+import { createColorFromHex } from '../../utils/color/createColor';
 import { resolvePaintReference } from '../catalog/paintReference';
 import { getOwnedQuantity } from '../inventory/inventorySelectors';
 import { getEntryPaintReferences } from './paletteEntry';
+
+/** Returns the color that an entry paints: its paint, or `{hex, rgb, lab}` for a mixture. */
+export function resolveEntryColor(catalog, entry) {
+  return entry.mixture
+    ? createColorFromHex(entry.mixture.hex)
+    : resolvePaintReference(catalog, entry);
+}
 
 /** Returns each paint that `entries` use once, in palette order, including those of mixtures. */
 export function getPalettePaints(catalog, entries) {

@@ -1,18 +1,8 @@
 import * as v from 'valibot';
 import { canonicalizePaintReference } from '../catalog/paintReference';
-import { paletteEntrySchema } from './paletteEntry';
+import { mapPaintReferences, paletteEntrySchema } from './paletteEntry';
 import { projectSchema } from './project';
 import { projectPhotoSchema } from './projectPhoto';
-
-function canonicalizeEntry(entry, catalog) {
-  if (!entry.mixture) {
-    return canonicalizePaintReference(catalog, entry);
-  }
-  const components = entry.mixture.components.map(component =>
-    canonicalizePaintReference(catalog, component),
-  );
-  return { ...entry, mixture: { ...entry.mixture, components } };
-}
 
 export const projectsDocument = {
   name: 'projects',
@@ -24,6 +14,10 @@ export const projectsDocument = {
     entries: v.array(paletteEntrySchema),
   }),
   canonicalize(data, catalog) {
-    return { ...data, entries: data.entries.map(entry => canonicalizeEntry(entry, catalog)) };
+    const canonicalizeReference = reference => canonicalizePaintReference(catalog, reference);
+    return {
+      ...data,
+      entries: data.entries.map(entry => mapPaintReferences(entry, canonicalizeReference)),
+    };
   },
 };

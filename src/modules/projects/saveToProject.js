@@ -6,11 +6,8 @@ import { getPhoto, getProject } from './projectSelectors';
 const getPhotoIdsByProjectId = memoizeByReference(() => new Map());
 
 function findStoredPhoto(state, projectId, source) {
-  const photoId =
-    source.projectId === projectId
-      ? source.photoId
-      : getPhotoIdsByProjectId(source.image).get(projectId);
-  return getPhoto(state, photoId);
+  const originalPhoto = source.projectId === projectId ? getPhoto(state, source.photoId) : null;
+  return originalPhoto ?? getPhoto(state, getPhotoIdsByProjectId(source.image).get(projectId));
 }
 
 /**

@@ -1,5 +1,6 @@
 import { MACRAGGE_BLUE } from '../../../test/fixtures/paints';
 import { createProjectContext } from '../../../test/fixtures/projects';
+import { deletePhoto } from './deleteRecords';
 import { createProjectRecord } from './project';
 import { MAX_PHOTO_COUNT } from './projectPhoto';
 import { saveToProject } from './saveToProject';
@@ -43,6 +44,18 @@ test('a photo that came from the project is not stored again', async () => {
     photos,
     entries: [{ photoId: photos[0].id }],
   });
+});
+
+test('a project photo that was deleted while open is stored again only once', async () => {
+  const context = await createProjectContext({ photoCount: 1 });
+  const { project, image, photos } = context;
+  const source = { image, projectId: project.id, photoId: photos[0].id };
+  await deletePhoto(context, photos[0]);
+
+  await saveToProject(context, project, DRAFTS, source);
+  await saveToProject(context, project, DRAFTS, source);
+
+  expect(context.stores.projects.getState().photos).toHaveLength(1);
 });
 
 test('at the photo limit the entries are saved without the photo', async () => {

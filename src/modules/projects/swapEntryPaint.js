@@ -1,7 +1,7 @@
 import { computeDeltaE } from '../../utils/color/computeDeltaE';
-import { createColorFromHex } from '../../utils/color/createColor';
-import { createPaintReference, resolvePaintReference } from '../catalog/paintReference';
+import { createPaintReference } from '../catalog/paintReference';
 import { getEquivalentPaintType } from '../matching/createPaintMatcher';
+import { resolveEntryColor } from './palettePaints';
 
 const CANDIDATE_LIMIT = 20;
 
@@ -10,13 +10,6 @@ export function swapEntryPaint(entry, paint) {
   const { mixture, ...commonFields } = entry;
   const deltaE = entry.sample && paint.lab ? computeDeltaE(entry.sample.lab, paint.lab) : null;
   return { ...commonFields, ...createPaintReference(paint), deltaE };
-}
-
-/** Returns the color that an entry paints: its paint, or `{hex, rgb, lab}` for a mixture. */
-export function resolveEntryColor(catalog, entry) {
-  return entry.mixture
-    ? createColorFromHex(entry.mixture.hex)
-    : resolvePaintReference(catalog, entry);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Swatch } from '../../components/Swatch';
@@ -7,7 +8,7 @@ import { SPACING } from '../../components/theme/scales';
 import { useIsNarrow } from '../../components/theme/useIsNarrow';
 import { Touchable } from '../../components/Touchable';
 import { useCatalog } from '../../modules/app/useCatalog';
-import { resolveEntryColor } from '../../modules/projects/swapEntryPaint';
+import { resolveEntryColor } from '../../modules/projects/palettePaints';
 import { formatDeltaE } from '../../utils/color/formatDeltaE';
 import { joinDetails } from '../../utils/joinDetails';
 import { OwnedBadge } from '../shared/OwnedBadge';
@@ -19,7 +20,7 @@ import { PaintSource } from './PaintSource';
 import { useEntryActions } from './useEntryActions';
 
 /** `pinNumber` is set for an entry that has a pin but no model part to number it. */
-export function EntryRow({ entry, pinNumber, index, entryCount, onMove }) {
+export const EntryRow = memo(function EntryRow({ entry, pinNumber, index, entryCount, onMove }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const catalog = useCatalog();
@@ -81,7 +82,7 @@ export function EntryRow({ entry, pinNumber, index, entryCount, onMove }) {
       {isSortable && <DragHandle />}
     </View>
   );
-}
+});
 
 const useStyles = createUseStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },

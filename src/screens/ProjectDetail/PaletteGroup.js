@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -27,9 +28,11 @@ export function PaletteGroup({ projectId, group, modelPartCount, pinNumbers, scr
   const title =
     modelPart || t(modelPartCount > 0 ? 'projects.palette.otherPaints' : 'projects.palette.paints');
 
-  function handleMove(entryId, toIndex) {
-    editPalette(projectId, allEntries => moveEntry(allEntries, entryId, toIndex));
-  }
+  const handleMove = useCallback(
+    (entryId, toIndex) =>
+      editPalette(projectId, allEntries => moveEntry(allEntries, entryId, toIndex)),
+    [editPalette, projectId],
+  );
 
   return (
     <Card style={styles.card}>

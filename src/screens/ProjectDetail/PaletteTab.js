@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -17,12 +18,17 @@ import { usePaintAddition } from './usePaintAddition';
 import { usePhotoActions } from './usePhotoActions';
 import { usePickerNavigation } from './usePickerNavigation';
 
+// These fill the first screen. The others mount afterwards, so that a long recipe opens at once.
+const INITIAL_GROUP_COUNT = 4;
+
 export function PaletteTab({ projectId, groups, photos, unownedPaints, scrollRef }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   // In landscape the photos take the other half of a tablet.
-  const hasTwoColumns = useIsTablet() && (width < height || photos.length === 0);
+  const hasTwoColumns =
+    useIsTablet() && groups.length > 1 && (width < height || photos.length === 0);
+  const groupLimit = useDeferredValue(Infinity, INITIAL_GROUP_COUNT);
   const openInPicker = usePickerNavigation();
   const { addPhotoFrom } = usePhotoActions(projectId);
   const addPaint = usePaintAddition(projectId);
@@ -62,7 +68,7 @@ export function PaletteTab({ projectId, groups, photos, unownedPaints, scrollRef
   return (
     <>
       <View style={styles.groups}>
-        {groups.map(group => (
+        {groups.slice(0, groupLimit).map(group => (
           <View key={group.key} style={[styles.cell, hasTwoColumns && styles.halfCell]}>
             <PaletteGroup
               projectId={projectId}

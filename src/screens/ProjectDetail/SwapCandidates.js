@@ -13,7 +13,8 @@ import { useCatalog } from '../../modules/app/useCatalog';
 import { usePaintMatcher } from '../../modules/app/usePaintMatcher';
 import { useStoreState } from '../../modules/app/useStores';
 import { getOwnedPaintIds } from '../../modules/inventory/inventorySelectors';
-import { findSwapCandidates, resolveEntryColor } from '../../modules/projects/swapEntryPaint';
+import { resolveEntryColor } from '../../modules/projects/palettePaints';
+import { findSwapCandidates } from '../../modules/projects/swapEntryPaint';
 import { usePaintSelection } from '../shared/paintSearch/usePaintSelection';
 import { MatchRow } from '../shared/results/MatchRow';
 

@@ -21,7 +21,6 @@ import { DraftPreview } from './DraftPreview';
 import { EntryFields } from './EntryFields';
 import { ProjectChoice } from './ProjectChoice';
 
-const existingProjectSchema = entryFieldsSchema;
 const newProjectSchema = v.object({
   ...entryFieldsSchema.entries,
   name: projectFieldsSchema.entries.name,
@@ -37,7 +36,7 @@ export function AddToProjectForm({ drafts, onSave }) {
   const [errorMessage, setErrorMessage] = useState(null);
   const hasLabelField = drafts.length === 1;
   const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(project ? existingProjectSchema : newProjectSchema),
+    resolver: valibotResolver(project ? entryFieldsSchema : newProjectSchema),
     defaultValues: { name: '', label: hasLabelField ? (drafts[0].label ?? '') : '', modelPart: '' },
   });
 

@@ -1,7 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import { ColorStrip } from '../../../components/ColorStrip';
 import { useCatalog } from '../../../modules/app/useCatalog';
-import { resolveEntryColor } from '../../../modules/projects/swapEntryPaint';
+import { resolveEntryColor } from '../../../modules/projects/palettePaints';
 
 // More bands than this are too narrow to tell apart on a phone.
 const MAX_BAND_COUNT = 16;

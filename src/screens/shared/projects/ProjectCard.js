@@ -21,12 +21,16 @@ function describeProgress(t, { paintCount, unownedPaints }) {
   return t('projects.summary.paintsToBuy', { count: unownedPaints.length });
 }
 
-/** A project's photo, name, category, paints to buy and colors. A tablet shows the photo large. */
+/**
+ * A project's photo, name, category, paints to buy and colors. A tablet shows the photo as a cover,
+ * or the colors if there is no photo.
+ */
 export const ProjectCard = memo(function ProjectCard({ project }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const summary = useProjectSummary(project);
+  const [photo] = summary.photos;
   const details = upperFirst(joinDetails(summary.categoryName, describeProgress(t, summary)));
 
   return (
@@ -37,9 +41,13 @@ export const ProjectCard = memo(function ProjectCard({ project }) {
         onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
         style={styles.fill}
       >
-        {isTablet && <PhotoImage photo={summary.photos[0]} style={styles.cover} />}
+        {isTablet && (
+          <PhotoImage photo={photo} style={styles.cover}>
+            {!photo && <PaletteStrip entries={summary.entries} style={StyleSheet.absoluteFill} />}
+          </PhotoImage>
+        )}
         <View style={[styles.row, styles.fill]}>
-          {!isTablet && <PhotoImage photo={summary.photos[0]} isCompact style={styles.thumbnail} />}
+          {!isTablet && <PhotoImage photo={photo} isCompact style={styles.thumbnail} />}
           <View style={styles.labels}>
             <Text variant="heading" numberOfLines={2}>
               {project.name}
@@ -50,7 +58,7 @@ export const ProjectCard = memo(function ProjectCard({ project }) {
           </View>
           <Icon icon={ChevronRight} size={18} color="textMuted" />
         </View>
-        <PaletteStrip entries={summary.entries} height={24} />
+        {(!isTablet || photo) && <PaletteStrip entries={summary.entries} height={24} />}
       </Touchable>
     </Card>
   );

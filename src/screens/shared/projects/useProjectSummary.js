@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useCatalog } from '../../../modules/app/useCatalog';
 import { useStoreState } from '../../../modules/app/useStores';
 import { getPalettePaints, getUnownedPaints } from '../../../modules/projects/palettePaints';
@@ -7,7 +8,11 @@ import { getProjectEntries, getProjectPhotos } from '../../../modules/projects/p
 /** Returns what a project's card and header show, derived from the stores. */
 export function useProjectSummary(project) {
   const catalog = useCatalog();
-  const entries = useStoreState('projects', state => getProjectEntries(state, project.id));
+  // Compared by item, so that an edit of another project does not render this one again.
+  const entries = useStoreState(
+    'projects',
+    useShallow(state => getProjectEntries(state, project.id)),
+  );
   const photos = useStoreState('projects', state => getProjectPhotos(state, project.id));
   const inventory = useStoreState('inventory', state => state);
   const category = useStoreState('categories', state =>
