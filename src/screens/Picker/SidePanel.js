@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MEDIA_COLORS } from '../../components/theme/colors';
 import { createUseStyles } from '../../components/theme/createUseStyles';
 import { SPACING } from '../../components/theme/scales';
+import { TABLET_PANEL_WIDTH } from '../shared/results/useRowLayout';
 import { useScrollReset } from './useScrollReset';
 
 /**
@@ -24,7 +25,7 @@ export function SidePanel({ contentKey, children }) {
 }
 
 const useStyles = createUseStyles(colors => ({
-  panel: { width: 384, backgroundColor: MEDIA_COLORS.background },
+  panel: { width: TABLET_PANEL_WIDTH, backgroundColor: MEDIA_COLORS.background },
   surface: { backgroundColor: colors.surface },
   content: { paddingVertical: SPACING.lg },
 }));

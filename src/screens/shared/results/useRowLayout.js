@@ -4,7 +4,8 @@ import { useIsTablet } from '../../../components/theme/useIsTablet';
 // Widths at the default text size. Large text counts as a narrower row.
 const MIN_SCORE_COLUMN_WIDTH = 300;
 const MIN_LABEL_COLUMN_WIDTH = 360;
-const TABLET_PANEL_WIDTH = 384;
+
+export const TABLET_PANEL_WIDTH = 384;
 
 /** Tells whether a result row has room at its right for a ΔE or a part count, and for a longer label. */
 export function useRowLayout() {
