@@ -124,12 +124,12 @@ test('Edit opens the form of a custom paint', async () => {
   expect(await screen.findByDisplayValue('Old Moss')).toBeOnTheScreen();
 });
 
-test('deleting a custom paint from its form leaves its detail', async () => {
+test('deleting a custom paint from its form returns to the search', async () => {
   const { press } = await openMenu(addCustomPaint, 'Old Moss');
   await press('Edit paint');
 
   await press('Delete paint');
   await press('Delete');
 
-  expect(await screen.findByRole('tab', { name: 'Picker' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Find a paint' })).toBeOnTheScreen();
 });
