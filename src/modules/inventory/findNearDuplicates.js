@@ -1,6 +1,6 @@
 import { getPaintType } from '../catalog/paintType';
 
-export const NEAR_DUPLICATE_DELTA_E = 3;
+const NEAR_DUPLICATE_DELTA_E = 3;
 
 /** Returns `[{paint, deltaE}]` for the other owned paints of the same type within ΔE 3. */
 export function findNearDuplicates(matcher, paint, ownedPaintIds) {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ABADDON_BLACK, MEPHISTON_RED, VALLEJO_BLACK } from '../../../test/fixtures/paints';
 import { renderInventory } from '../../../test/inventorySteps';
 
@@ -114,10 +114,11 @@ test('an unknown code can be linked without adding a pot', async () => {
 });
 
 test('a code reported while the camera stops opens no sheet', async () => {
-  const { press, feedBarcode } = await scanBarcode(UNKNOWN_BARCODE);
+  const { press, services } = await scanBarcode(UNKNOWN_BARCODE);
+  const { onBarcodeScanned } = screen.UNSAFE_getByType(services.camera.BarcodeCameraView).props;
   await press('New custom paint');
 
-  await feedBarcode(BLACK_BARCODE);
+  await act(async () => onBarcodeScanned(BLACK_BARCODE));
 
   expect(screen.queryByRole('heading', { name: 'Black' })).toBeNull();
 });

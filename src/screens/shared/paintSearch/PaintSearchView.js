@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { PaintRow } from '../../../components/PaintRow';
 import { SearchField } from '../../../components/SearchField';
@@ -36,7 +35,7 @@ export function PaintSearchView({
   const inputRef = useRef(null);
 
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchedQuery]);
 
   function selectQuery() {
@@ -71,9 +70,11 @@ export function PaintSearchView({
       {isIdle && idleContent ? (
         idleContent
       ) : (
-        <FlashList
+        // Not FlashList, which mutates its state while rendering: the results are deferred, so the
+        // next keystroke can interrupt their render.
+        <FlatList
           ref={listRef}
-          maintainVisibleContentPosition={{ disabled: true }}
+          windowSize={5}
           data={paints}
           keyExtractor={paint => paint.id}
           keyboardShouldPersistTaps="handled"
