@@ -70,13 +70,19 @@ export const EntryRow = memo(function EntryRow({ entry, pinNumber, index, entryC
             </Text>
             {!isNarrow && badge}
           </View>
-          {details !== '' && <Text variant="captionMedium">{details}</Text>}
+          <View style={styles.details}>
+            {details !== '' && (
+              <Text variant="captionMedium" style={styles.detail}>
+                {details}
+              </Text>
+            )}
+            {isNarrow && badge}
+          </View>
           {entry.mixture ? (
             <MixtureParts components={entry.mixture.components} />
           ) : (
             <PaintSource paint={color} />
           )}
-          {isNarrow && badge}
         </View>
       </Touchable>
       {isSortable && <DragHandle />}
@@ -97,5 +103,7 @@ const useStyles = createUseStyles(colors => ({
   labels: { flex: 1 },
   title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  detail: { flexShrink: 1 },
   noHandle: { paddingRight: SPACING.lg },
 }));

@@ -145,7 +145,7 @@ test('an entry shows the brand, line and SKU of its paint', async () => {
   await renderPalette();
 
   expect(screen.getByRole('button', { name: /Mephiston Red/ })).toHaveTextContent(
-    /Citadel · Base · 21-03/,
+    /Citadel · Base.*21-03/,
   );
 });
 

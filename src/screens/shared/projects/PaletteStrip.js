@@ -1,4 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
+import { memo } from 'react';
 import { ColorStrip } from '../../../components/ColorStrip';
 import { useCatalog } from '../../../modules/app/useCatalog';
 import { resolveEntryColor } from '../../../modules/projects/palettePaints';
@@ -7,9 +8,9 @@ import { resolveEntryColor } from '../../../modules/projects/palettePaints';
 const MAX_BAND_COUNT = 16;
 
 /** A ColorStrip of the distinct colors of palette `entries`. Other props go to the strip. */
-export function PaletteStrip({ entries, ...props }) {
+export const PaletteStrip = memo(function PaletteStrip({ entries, ...props }) {
   const catalog = useCatalog();
   const colors = entries.map(entry => resolveEntryColor(catalog, entry)).filter(({ hex }) => hex);
   if (colors.length === 0) return null;
   return <ColorStrip paints={uniqBy(colors, 'hex').slice(0, MAX_BAND_COUNT)} {...props} />;
-}
+});
