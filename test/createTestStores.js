@@ -6,3 +6,8 @@ export async function createTestStores(services = createMemoryServices()) {
   const { stores, catalog } = await loadApp(services);
   return { stores, services, catalog };
 }
+
+/** Returns the state of one store as a restart would load it. */
+export async function readStoredState(services, storeName) {
+  return (await createTestStores(services)).stores[storeName].getState();
+}

@@ -1,22 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import mapValues from 'lodash/mapValues';
-import omit from 'lodash/omit';
-import { createTestStores } from './createTestStores';
-import { readStoredState } from './projectSteps';
 import { renderApp } from './renderApp';
 
-/** Renders the Picker tab over the data that `seedStores` stores, given each store's actions. */
-export async function renderPicker(seedStores) {
-  const { stores, services } = await createTestStores();
-  seedStores?.(mapValues(omit(stores, 'persistence'), store => store.getState()));
-  await stores.persistence.flush();
-  const { user } = await renderApp({ services, tab: 'Picker' });
-
-  async function press(name, role = 'button') {
-    await user.press(await screen.findByRole(role, { name }));
-  }
-
-  return { user, services, press, readState: storeName => readStoredState(services, storeName) };
+export function renderPicker(seedStores) {
+  return renderApp({ tab: 'Picker', seedStores });
 }
 
 /** Renders the results of a typed color. */

@@ -1,4 +1,4 @@
-/** Joins the non-empty parts of a secondary line: "Citadel · Base · 21-03". */
+/** Joins the distinct, non-empty parts of a secondary line: "Citadel · Base · 21-03". */
 export function joinDetails(...parts) {
-  return parts.filter(Boolean).join(' · ');
+  return [...new Set(parts.filter(Boolean))].join(' · ');
 }

@@ -3,9 +3,9 @@ import range from 'lodash/range';
 import sum from 'lodash/sum';
 import { createEntryRecord } from '../../src/modules/projects/paletteEntry';
 import { createProjectRecord } from '../../src/modules/projects/project';
-import { createTestStores } from '../createTestStores';
-import { chooseProjectAction, pressButton, readStoredState } from '../projectSteps';
-import { renderApp } from '../renderApp';
+import { createTestStores, readStoredState } from '../createTestStores';
+import { chooseProjectAction } from '../projectSteps';
+import { pressButton, renderApp } from '../renderApp';
 
 const PROJECT_COUNT = 200;
 const ENTRY_COUNT = 100;

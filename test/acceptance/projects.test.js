@@ -1,10 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
-import { createTestStores } from '../createTestStores';
+import { createTestStores, readStoredState } from '../createTestStores';
 import { MEPHISTON_RED } from '../fixtures/paints';
 import { createProjectContext, listPhotoFiles } from '../fixtures/projects';
 import { openGalleryPhoto, tapPhoto } from '../pickerSteps';
-import { chooseProjectAction, pressButton, readStoredState, renderProject } from '../projectSteps';
-import { renderApp } from '../renderApp';
+import { chooseProjectAction, renderProject } from '../projectSteps';
+import { pressButton, renderApp } from '../renderApp';
 
 test('Acceptance check 7: Add to project shows the same ΔE in the Palette tab', async () => {
   const { user, services } = await renderApp({ tab: 'Picker' });

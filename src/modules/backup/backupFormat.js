@@ -7,10 +7,10 @@ export const BACKUP_VERSION = 1;
 export const MANIFEST_PATH = 'paintloupe.json';
 export const PHOTO_DIRECTORY_NAME = 'photos';
 
-export const MAX_BACKUP_GIGABYTES = 4;
+const MAX_BACKUP_GIGABYTES = 4;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_GIGABYTES * 1024 ** 3;
 export const MAX_ENTRY_COUNT = 20_000;
-export const MAX_MANIFEST_BYTES = 50 * 1024 ** 2;
+const MAX_MANIFEST_BYTES = 50 * 1024 ** 2;
 
 export function getPhotoEntryPath(fileName) {
   return `${PHOTO_DIRECTORY_NAME}/${fileName}`;

@@ -1,6 +1,6 @@
 import { AppError } from '../../utils/AppError';
 
-export const MAX_LIST_MEGABYTES = 10;
+const MAX_LIST_MEGABYTES = 10;
 export const MAX_LIST_BYTES = MAX_LIST_MEGABYTES * 1024 * 1024;
 export const MAX_LIST_ROW_COUNT = 20_000;
 

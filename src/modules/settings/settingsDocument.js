@@ -3,8 +3,8 @@ import * as v from 'valibot';
 export const THEME_SETTINGS = ['light', 'dark', 'system'];
 export const LANGUAGE_SETTINGS = ['system', 'en', 'es'];
 export const SAMPLE_SIZES = [1, 3, 5];
-export const MATCH_LIMIT_RANGE = { min: 5, max: 50 };
-export const LOW_STOCK_THRESHOLD_RANGE = { min: 0, max: 10 };
+const MATCH_LIMIT_RANGE = { min: 5, max: 50 };
+const LOW_STOCK_THRESHOLD_RANGE = { min: 0, max: 10 };
 
 function createIntegerSchema({ min, max }) {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));

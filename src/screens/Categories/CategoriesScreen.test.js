@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, readStoredState } from '../../../test/projectSteps';
-import { renderApp } from '../../../test/renderApp';
+import { readStoredState } from '../../../test/createTestStores';
+import { pressButton, renderApp } from '../../../test/renderApp';
 import { sortBySortOrder } from '../../modules/projects/sortOrder';
 
 async function renderCategories() {

@@ -7,7 +7,9 @@ import {
   VALLEJO_WHITE,
 } from '../../../test/fixtures/paints';
 import { createProjectContext } from '../../../test/fixtures/projects';
-import { pressButton, readStoredState, renderProject } from '../../../test/projectSteps';
+import { renderProject } from '../../../test/projectSteps';
+import { readStoredState } from '../../../test/createTestStores';
+import { pressButton } from '../../../test/renderApp';
 
 async function renderConversion(ownedPaints = []) {
   const drafts = [{ paint: MEPHISTON_RED }, { paint: ABADDON_BLACK }];

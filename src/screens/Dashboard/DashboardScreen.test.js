@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 import { createTestStores } from '../../../test/createTestStores';
 import { KHORNE_RED, MEPHISTON_RED, NULN_OIL } from '../../../test/fixtures/paints';
-import { pressButton } from '../../../test/projectSteps';
-import { renderApp } from '../../../test/renderApp';
+import { pressButton, renderApp } from '../../../test/renderApp';
 
 test('a fresh install offers a new project', async () => {
   await renderApp();

@@ -6,10 +6,8 @@ import { renderApp } from '../../../test/renderApp';
 
 async function openImport(services) {
   const app = await renderApp({ services, tab: 'Settings' });
-  const press = async (name, role = 'button') =>
-    app.user.press(await screen.findByRole(role, { name }));
-  await press('Import a paint list');
-  return { ...app, press };
+  await app.press('Import a paint list');
+  return app;
 }
 
 async function reviewFile(content, services) {

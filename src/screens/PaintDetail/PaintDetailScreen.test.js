@@ -51,32 +51,32 @@ test("Back from an equivalent's detail returns to the first paint", async () => 
 });
 
 test('the stepper stores the quantity', async () => {
-  const { press, readState } = await renderPaintDetail('Mephiston Red');
+  const { press, readStoredState } = await renderPaintDetail('Mephiston Red');
 
   await press('Increase quantity of Mephiston Red');
   await press('Increase quantity of Mephiston Red');
 
-  expect((await readState('inventory')).items).toMatchObject([
+  expect((await readStoredState('inventory')).items).toMatchObject([
     { paintId: MEPHISTON_RED.id, quantity: 2 },
   ]);
 });
 
 test.each(['Done', 'Close'])('the note is stored when its sheet closes with %s', async name => {
-  const { press, readState } = await renderPaintDetail('Mephiston Red', ownMephistonRed);
+  const { press, readStoredState } = await renderPaintDetail('Mephiston Red', ownMephistonRed);
   await press('Add a note');
 
   fireEvent.changeText(screen.getByLabelText('Note'), 'Nearly dry ');
   await press(name);
 
-  expect((await readState('inventory')).items).toMatchObject([{ note: 'Nearly dry' }]);
+  expect((await readStoredState('inventory')).items).toMatchObject([{ note: 'Nearly dry' }]);
 });
 
 test('To buy puts the paint on the shopping list', async () => {
-  const { press, readState } = await renderPaintDetail('Mephiston Red');
+  const { press, readStoredState } = await renderPaintDetail('Mephiston Red');
 
   await press('To buy');
 
-  expect((await readState('shopping')).items).toMatchObject([{ paintId: MEPHISTON_RED.id }]);
+  expect((await readStoredState('shopping')).items).toMatchObject([{ paintId: MEPHISTON_RED.id }]);
 });
 
 test('Add to project stores an entry with no sample and no ΔE', async () => {
@@ -85,7 +85,7 @@ test('Add to project stores an entry with no sample and no ΔE', async () => {
   await app.press('Add to project');
   await addToNewProject(app);
 
-  expect((await app.readState('projects')).entries).toMatchObject([
+  expect((await app.readStoredState('projects')).entries).toMatchObject([
     { paintId: MEPHISTON_RED.id, sample: null, deltaE: null },
   ]);
 });

@@ -28,8 +28,8 @@ async function submitHex({ press }, text) {
   await press('Use this colour');
 }
 
-async function readColorOverrides({ readState }) {
-  return (await readState('catalogOverrides')).colorOverrides;
+async function readColorOverrides({ readStoredState }) {
+  return (await readStoredState('catalogOverrides')).colorOverrides;
 }
 
 test('a typed hex corrects the color and marks the paint', async () => {
@@ -91,12 +91,12 @@ test('Copy puts the name, brand, line and SKU on the clipboard', async () => {
 });
 
 test('a linked barcode can be unlinked', async () => {
-  const { press, readState } = await openMenu(linkBarcode);
+  const { press, readStoredState } = await openMenu(linkBarcode);
 
   await press('Barcodes');
   await press(`Unlink ${LINKED_BARCODE}`);
 
-  expect((await readState('catalogOverrides')).barcodeLinks).toEqual([]);
+  expect((await readStoredState('catalogOverrides')).barcodeLinks).toEqual([]);
 });
 
 test('a catalog barcode has no Unlink button', async () => {
@@ -109,11 +109,13 @@ test('a catalog barcode has no Unlink button', async () => {
 });
 
 test('Remove from inventory deletes the item', async () => {
-  const { press, readState } = await openMenu(({ inventory }) => inventory.addPaint(MEPHISTON_RED));
+  const { press, readStoredState } = await openMenu(({ inventory }) =>
+    inventory.addPaint(MEPHISTON_RED),
+  );
 
   await press('Remove from inventory');
 
-  expect((await readState('inventory')).items).toEqual([]);
+  expect((await readStoredState('inventory')).items).toEqual([]);
 });
 
 test('Edit opens the form of a custom paint', async () => {

@@ -14,10 +14,6 @@ async function renderPhoto(image) {
   return app;
 }
 
-function pressButton({ user }, name, role = 'button') {
-  return user.press(screen.getByRole(role, { name }));
-}
-
 function findSampleHeading(hex) {
   return screen.findByRole('heading', { name: hex });
 }
@@ -42,7 +38,7 @@ describe('sources', () => {
   test('a camera photo can be sampled', async () => {
     const app = await renderApp({ tab: 'Picker' });
     app.services.controls.queueCameraImage({ hex: '#22519A' });
-    await pressButton(app, 'Camera');
+    await app.press('Camera');
     await app.user.press(await screen.findByRole('button', { name: 'Take photo' }));
     await layOutPhoto();
 
@@ -56,17 +52,17 @@ describe('sources', () => {
     app.services.controls.queueGalleryFile('not an image');
     app.services.controls.queueGalleryImage({ hex: '#22519A' });
 
-    await pressButton(app, 'Gallery');
+    await app.press('Gallery');
 
     expect(await screen.findByText(/damaged or isn't a picture/)).toBeOnTheScreen();
-    await pressButton(app, 'Try another photo');
+    await app.press('Try another photo');
     expect(await screen.findByTestId('photoStage')).toBeOnTheScreen();
   });
 
   test('a denied photo library offers the system settings', async () => {
     const app = await renderApp({ tab: 'Picker' });
     app.services.controls.setDeviceState({ isGalleryDenied: true });
-    await pressButton(app, 'Gallery');
+    await app.press('Gallery');
 
     await app.user.press(await screen.findByRole('button', { name: 'Open settings' }));
 
@@ -77,7 +73,7 @@ describe('sources', () => {
     const app = await renderPhoto({ hex: '#22519A' });
     const { files } = app.services;
 
-    await pressButton(app, 'Close');
+    await app.press('Close');
 
     await waitFor(async () => expect(await files.listFiles(files.temporaryDirectory)).toEqual([]));
   });
@@ -97,16 +93,16 @@ describe('sampling', () => {
     await tapPhoto({ x: 200 });
     await findSampleHeading('#999999');
 
-    await pressButton(app, 'Sample area: 5×5');
+    await app.press('Sample area: 5×5');
 
     expect(await findSampleHeading('#FFFFFF')).toBeOnTheScreen();
   });
 
   test('the sample can be taken and moved without gestures', async () => {
     const app = await renderPhoto({ bandHexes: ['#000000', '#FFFFFF'] });
-    await pressButton(app, 'Fine position', 'switch');
+    await app.press('Fine position', 'switch');
 
-    await pressButton(app, 'Move left');
+    await app.press('Move left');
 
     expect(await findSampleHeading('#666666')).toBeOnTheScreen();
   });
@@ -115,7 +111,7 @@ describe('sampling', () => {
     const app = await renderPhoto({ hex: '#22519A' });
     await tapPhoto();
 
-    await pressButton(app, 'Copy hex code');
+    await app.press('Copy hex code');
 
     expect(app.services.clipboard.copyText).toHaveBeenCalledWith('#22519A');
   });
@@ -134,7 +130,7 @@ describe('sampling', () => {
 describe('lighting', () => {
   async function renderCorrectedPaper() {
     const app = await renderPhoto(LAMP_PHOTO);
-    await pressButton(app, 'Fix lighting');
+    await app.press('Fix lighting');
     await tapPhoto(PAPER_POINT);
     await tapPhoto(PAPER_POINT);
     return app;
@@ -158,8 +154,8 @@ describe('lighting', () => {
   test('the correction can be turned off', async () => {
     const app = await renderCorrectedPaper();
 
-    await pressButton(app, 'Fix lighting');
-    await pressButton(app, 'Turn the fix off');
+    await app.press('Fix lighting');
+    await app.press('Turn the fix off');
 
     expect(await findSampleHeading('#EDBE67')).toBeOnTheScreen();
   });
@@ -167,9 +163,9 @@ describe('lighting', () => {
   test('the selected results tab survives a correction', async () => {
     const app = await renderPhoto(LAMP_PHOTO);
     await tapPhoto(MODEL_POINT);
-    await pressButton(app, 'Shades', 'tab');
+    await app.press('Shades', 'tab');
 
-    await pressButton(app, 'Fix lighting');
+    await app.press('Fix lighting');
     await tapPhoto(PAPER_POINT);
 
     expect(screen.getByRole('tab', { name: 'Shades' })).toBeSelected();
@@ -177,7 +173,7 @@ describe('lighting', () => {
 
   test('a clipped reference is refused with the reason', async () => {
     const app = await renderPhoto({ hex: '#FFFFFF' });
-    await pressButton(app, 'Fix lighting');
+    await app.press('Fix lighting');
 
     await tapPhoto();
 
@@ -188,7 +184,7 @@ describe('lighting', () => {
 describe('palette', () => {
   async function renderPalette() {
     const app = await renderPhoto({ bandHexes: ['#9A1115', '#22519A', '#1F7A38'] });
-    await pressButton(app, 'Find palette', 'switch');
+    await app.press('Find palette', 'switch');
     await screen.findByRole('button', { name: 'Add all 3 to project…' });
     return app;
   }
@@ -196,17 +192,17 @@ describe('palette', () => {
   test('a pin can be removed', async () => {
     const app = await renderPalette();
 
-    await pressButton(app, 'Remove pin 2');
+    await app.press('Remove pin 2');
 
     expect(screen.getByRole('button', { name: 'Add all 2 to project…' })).toBeOnTheScreen();
   });
 
   test("a pin's paint can be swapped for another match", async () => {
     const app = await renderPhoto({ hex: MECHRITE_RED.hex });
-    await pressButton(app, 'Find palette', 'switch');
+    await app.press('Find palette', 'switch');
     await app.user.press(await screen.findByText('Mechrite Red'));
 
-    await pressButton(app, /Mephiston Red/);
+    await app.press(/Mephiston Red/);
 
     expect(await screen.findByRole('button', { name: 'Remove pin 1' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /ΔE/ })).toHaveTextContent(/Mephiston Red/);
@@ -214,10 +210,10 @@ describe('palette', () => {
 
   test('a discontinued match is replaced in one tap', async () => {
     const app = await renderPhoto({ hex: MECHRITE_RED.hex });
-    await pressButton(app, 'Find palette', 'switch');
+    await app.press('Find palette', 'switch');
     await screen.findByText('Mechrite Red');
 
-    await pressButton(app, 'Replace 1 discontinued paint');
+    await app.press('Replace 1 discontinued paint');
 
     expect(screen.getByRole('button', { name: /ΔE/ })).not.toHaveTextContent(/Discontinued/);
   });
@@ -237,9 +233,9 @@ describe('palette', () => {
   test('all pins are saved to a project in one step', async () => {
     const app = await renderPalette();
 
-    await pressButton(app, 'Add all 3 to project…');
+    await app.press('Add all 3 to project…');
     await app.user.type(screen.getByLabelText('Project name'), 'Knight');
-    await pressButton(app, 'Create project and add');
+    await app.press('Create project and add');
 
     await waitFor(async () => {
       const { projects } = await app.services.keyValueStorage.getMany(['projects']);

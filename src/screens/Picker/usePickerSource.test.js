@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createProjectContext } from '../../../test/fixtures/projects';
 import { layOutPhoto, tapPhoto } from '../../../test/pickerSteps';
-import { pressButton, readStoredState, renderProject } from '../../../test/projectSteps';
+import { renderProject } from '../../../test/projectSteps';
+import { readStoredState } from '../../../test/createTestStores';
+import { pressButton } from '../../../test/renderApp';
 import { addPhoto } from '../../modules/projects/addPhoto';
 
 const LAMP_REFERENCE = { referenceRgb: { r: 237, g: 190, b: 103 }, referenceType: 'paper' };

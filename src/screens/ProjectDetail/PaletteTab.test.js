@@ -8,7 +8,9 @@ import {
   WHITE_SCAR,
 } from '../../../test/fixtures/paints';
 import { createProjectContext } from '../../../test/fixtures/projects';
-import { pressButton, readStoredState, renderProject } from '../../../test/projectSteps';
+import { renderProject } from '../../../test/projectSteps';
+import { readStoredState } from '../../../test/createTestStores';
+import { pressButton } from '../../../test/renderApp';
 import { getProjectEntries } from '../../modules/projects/projectSelectors';
 
 const DRAFTS = [

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { createProjectContext, listPhotoFiles } from '../../../test/fixtures/projects';
-import { pressButton, renderProject } from '../../../test/projectSteps';
+import { renderProject } from '../../../test/projectSteps';
+import { pressButton } from '../../../test/renderApp';
 import { getPhotoDirectory } from '../../modules/projects/photoFiles';
 import { MAX_PHOTO_COUNT } from '../../modules/projects/projectPhoto';
 

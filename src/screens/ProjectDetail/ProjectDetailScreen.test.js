@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { MEPHISTON_RED } from '../../../test/fixtures/paints';
 import { createProjectContext } from '../../../test/fixtures/projects';
-import {
-  chooseProjectAction,
-  pressButton,
-  readStoredState,
-  renderProject,
-} from '../../../test/projectSteps';
+import { chooseProjectAction, renderProject } from '../../../test/projectSteps';
+import { readStoredState } from '../../../test/createTestStores';
+import { pressButton } from '../../../test/renderApp';
 
 test('Copy recipe puts the palette on the clipboard', async () => {
   const context = await createProjectContext({ drafts: [{ paint: MEPHISTON_RED, label: 'base' }] });

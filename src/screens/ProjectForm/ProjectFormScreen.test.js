@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { createProjectContext } from '../../../test/fixtures/projects';
-import { pressButton, readStoredState, renderProject } from '../../../test/projectSteps';
-import { renderApp } from '../../../test/renderApp';
+import { renderProject } from '../../../test/projectSteps';
+import { readStoredState } from '../../../test/createTestStores';
+import { pressButton, renderApp } from '../../../test/renderApp';
 
 async function renderNewProjectForm() {
   const app = await renderApp();

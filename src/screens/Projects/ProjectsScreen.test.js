@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestStores } from '../../../test/createTestStores';
-import { pressButton } from '../../../test/projectSteps';
-import { renderApp } from '../../../test/renderApp';
+import { pressButton, renderApp } from '../../../test/renderApp';
 
 async function renderProjectList() {
   const { stores, services } = await createTestStores();

@@ -18,8 +18,7 @@ beforeEach(async () => {
 });
 
 async function chooseBackup({ services }, content = bytes) {
-  const { user } = await renderApp({ services, tab: 'Settings' });
-  const press = async name => user.press(await screen.findByRole('button', { name }));
+  const { press } = await renderApp({ services, tab: 'Settings' });
   services.controls.queueDocument('backup.zip', content);
   await press('Restore');
   await press('Choose a backup');

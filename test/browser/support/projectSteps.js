@@ -1,6 +1,6 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 
-export const KNIGHT_PROJECT = 'Order of the Chevron';
+const KNIGHT_PROJECT = 'Order of the Chevron';
 
 /** Locates the control whose name contains `text`. */
 export function getControlContaining(app, text) {

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createTestStores } from '../../../../test/createTestStores';
+import { createTestStores, readStoredState } from '../../../../test/createTestStores';
 import { openGalleryPhoto, tapPhoto } from '../../../../test/pickerSteps';
-import { pressButton, readStoredState } from '../../../../test/projectSteps';
-import { renderApp } from '../../../../test/renderApp';
+import { pressButton, renderApp } from '../../../../test/renderApp';
 
 async function renderSampledPhoto(projectNames) {
   const { stores, services } = await createTestStores();

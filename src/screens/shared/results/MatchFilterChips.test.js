@@ -103,12 +103,12 @@ test('Hide discontinued removes the tagged paints', async () => {
 });
 
 test('Hide discontinued is stored as a setting', async () => {
-  const { press, readState } = await renderResults(BLUE);
+  const { press, readStoredState } = await renderResults(BLUE);
 
   await press('Paint type: Opaque');
   await press(/^Hide discontinued/, 'switch');
 
-  expect(await readState('settings')).toMatchObject({ isDiscontinuedHidden: true });
+  expect(await readStoredState('settings')).toMatchObject({ isDiscontinuedHidden: true });
 });
 
 test('a custom paint passes the preselected favourites', async () => {

@@ -56,12 +56,12 @@ test('Add to inventory shows the owned badge', async () => {
 });
 
 test('Undo reverts Add to inventory', async () => {
-  const { press, readState } = await openRowActions();
+  const { press, readStoredState } = await openRowActions();
   await press('Add to inventory');
 
   await press('Undo');
 
-  expect((await readState('inventory')).items).toEqual([]);
+  expect((await readStoredState('inventory')).items).toEqual([]);
 });
 
 test('Add to inventory at the maximum quantity says that nothing was added', async () => {
@@ -73,21 +73,21 @@ test('Add to inventory at the maximum quantity says that nothing was added', asy
 });
 
 test('Add to shopping list stores the paint', async () => {
-  const { press, readState } = await openRowActions();
+  const { press, readStoredState } = await openRowActions();
 
   await press('Add to shopping list');
 
-  expect((await readState('shopping')).items).toMatchObject([{ paintId: MEPHISTON_RED.id }]);
+  expect((await readStoredState('shopping')).items).toMatchObject([{ paintId: MEPHISTON_RED.id }]);
 });
 
 test('a listed paint can be removed from the shopping list', async () => {
-  const { press, readState } = await openRowActions(({ shopping }) =>
+  const { press, readStoredState } = await openRowActions(({ shopping }) =>
     shopping.addPaints([MEPHISTON_RED]),
   );
 
   await press('Remove from shopping list');
 
-  expect((await readState('shopping')).items).toEqual([]);
+  expect((await readStoredState('shopping')).items).toEqual([]);
 });
 
 test('Equivalents opens the paint detail', async () => {

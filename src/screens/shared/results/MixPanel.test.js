@@ -25,7 +25,7 @@ test('a recipe is saved to a project with its sample', async () => {
   await app.press('Save to project…');
   await addToNewProject(app);
 
-  const [entry] = (await app.readState('projects')).entries;
+  const [entry] = (await app.readStoredState('projects')).entries;
   expect(entry.sample.hex).toBe(LIGHT_BLUE);
   expect(entry.mixture.components.map(component => component.paintId).sort()).toEqual([
     MACRAGGE_BLUE.id,

@@ -17,7 +17,7 @@ test('Add all stores the ramp and the wash in order, with labels', async () => {
   await app.press('Add all 6 to project…');
   await addToNewProject(app);
 
-  const { entries } = await app.readState('projects');
+  const { entries } = await app.readStoredState('projects');
   expect(entries.map(entry => entry.label)).toEqual([
     'deep shade',
     'shade',
@@ -43,7 +43,9 @@ test('a step with no fair candidate is not added to the project', async () => {
   await app.press('Add to project…');
   await addToNewProject(app);
 
-  expect((await app.readState('projects')).entries).toMatchObject([{ paintId: MACRAGGE_BLUE.id }]);
+  expect((await app.readStoredState('projects')).entries).toMatchObject([
+    { paintId: MACRAGGE_BLUE.id },
+  ]);
 });
 
 test('a color near white explains its shorter ramp', async () => {
