@@ -75,7 +75,7 @@ export const scenes = [
         await app.tap(app.t('picker.collapseResults'));
         await app.waitUntilIdle();
       }
-      await app.touch.longPress(await getPoint(getPhoto(app), { x: 0.655, y: 0.495 }));
+      await app.touch.longPress(await getPoint(getPhoto(app), { x: 0.675, y: 0.485 }));
     },
   },
   {

@@ -67,8 +67,8 @@ export function ConvertPaletteScreen({ navigation, route }) {
       ) : (
         <EmptyState
           icon={LibraryBig}
-          title={t('projects.convert.emptyShelfTitle')}
-          message={t('projects.convert.emptyShelfMessage')}
+          title={t('projects.convert.emptyInventoryTitle')}
+          message={t('projects.convert.emptyInventoryMessage')}
         />
       )}
     </Screen>

@@ -45,7 +45,7 @@ export function CustomPaintFormScreen({ route }) {
       {!paintId && (
         <Card>
           <SwitchRow
-            label={t('inventory.customPaint.addToShelf')}
+            label={t('inventory.customPaint.addToInventory')}
             isOn={isOwned}
             onChange={setIsOwned}
           />

@@ -36,7 +36,7 @@ export function useCustomPaintForm({ paintId, barcode, initialName }) {
       updateCustomPaint(paintId, fields);
     } else {
       createCustomPaint(stores, fields, { brands: catalog.getBrands(), barcode, isOwned });
-      const messageKey = isOwned ? 'inventory.addedToShelf' : 'inventory.customPaint.saved';
+      const messageKey = isOwned ? 'inventory.addedToInventory' : 'inventory.customPaint.saved';
       showToast({ message: t(messageKey, { name: fields.name }) });
     }
     allowRemoval();

@@ -45,7 +45,7 @@ export function CountTiles({ style }) {
       <CountTile
         icon={LibraryBig}
         count={ownedCount}
-        label={t('projects.dashboard.onShelf')}
+        label={t('projects.dashboard.inInventory')}
         onPress={() => navigation.navigate('Inventory')}
       />
       <CountTile

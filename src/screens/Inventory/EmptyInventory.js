@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TitleHeader } from '../../components/TitleHeader';
 import { useStoreState } from '../../modules/app/useStores';
-import { ShelfIllustration } from './ShelfIllustration';
+import { EmptyInventoryIllustration } from './EmptyInventoryIllustration';
 import { ShoppingListChip } from './ShoppingListChip';
 
 export function EmptyInventory() {
@@ -27,7 +27,7 @@ export function EmptyInventory() {
       }
     >
       <EmptyState
-        illustration={<ShelfIllustration />}
+        illustration={<EmptyInventoryIllustration />}
         title={t('inventory.empty.title')}
         message={t('inventory.empty.message')}
       >

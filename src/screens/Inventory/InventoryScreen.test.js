@@ -117,7 +117,7 @@ test('a failed write shows its message and is stored by Retry', async () => {
   await expectStoredItems([['Khorne Red', 2]]);
 });
 
-test('an owned paint that a chip hides is not reported as missing from the shelf', async () => {
+test('an owned paint that a chip hides is not reported as missing from the inventory', async () => {
   const { user, press } = await renderThreePaints();
   await press('Vallejo', 'checkbox');
 

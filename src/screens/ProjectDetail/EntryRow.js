@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Swatch } from '../../components/Swatch';
+import { SwatchRow } from '../../components/SwatchRow';
 import { Text } from '../../components/Text';
 import { createUseStyles } from '../../components/theme/createUseStyles';
 import { SPACING } from '../../components/theme/scales';
 import { useIsNarrow } from '../../components/theme/useIsNarrow';
-import { Touchable } from '../../components/Touchable';
 import { useCatalog } from '../../modules/app/useCatalog';
 import { resolveEntryColor } from '../../modules/projects/palettePaints';
 import { formatDeltaE } from '../../utils/color/formatDeltaE';
@@ -49,61 +49,46 @@ export const EntryRow = memo(function EntryRow({ entry, pinNumber, index, entryC
   }
 
   return (
-    <View style={styles.row}>
-      <Touchable
-        feedback="highlight"
-        onPress={handlePress}
-        style={[styles.main, !isSortable && styles.noHandle]}
-      >
-        <Swatch paint={color} sampleHex={entry.sample?.hex} size={44} />
-        <View style={styles.labels}>
-          <View style={styles.title}>
-            {pinNumber !== undefined && (
-              <NumberBadge
-                number={pinNumber}
-                role="img"
-                aria-label={t('projects.palette.pin', { number: pinNumber })}
-              />
-            )}
-            <Text variant="bodyStrong" style={styles.name}>
-              {name}
-            </Text>
-            {!isNarrow && badge}
-          </View>
-          <View style={styles.details}>
-            {details !== '' && (
-              <Text variant="captionMedium" style={styles.detail}>
-                {details}
-              </Text>
-            )}
-            {isNarrow && badge}
-          </View>
-          {entry.mixture ? (
-            <MixtureParts components={entry.mixture.components} />
-          ) : (
-            <PaintSource paint={color} />
-          )}
-        </View>
-      </Touchable>
-      {isSortable && <DragHandle />}
-    </View>
+    <SwatchRow
+      swatch={<Swatch paint={color} sampleHex={entry.sample?.hex} size={44} />}
+      action={isSortable && <DragHandle />}
+      onPress={handlePress}
+      style={styles.row}
+    >
+      <View style={styles.title}>
+        {pinNumber !== undefined && (
+          <NumberBadge
+            number={pinNumber}
+            role="img"
+            aria-label={t('projects.palette.pin', { number: pinNumber })}
+          />
+        )}
+        <Text variant="bodyStrong" style={styles.name}>
+          {name}
+        </Text>
+        {!isNarrow && badge}
+      </View>
+      <View style={styles.details}>
+        {details !== '' && (
+          <Text variant="captionMedium" style={styles.detail}>
+            {details}
+          </Text>
+        )}
+        {isNarrow && badge}
+      </View>
+      {entry.mixture ? (
+        <MixtureParts components={entry.mixture.components} />
+      ) : (
+        <PaintSource paint={color} />
+      )}
+    </SwatchRow>
   );
 });
 
 const useStyles = createUseStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
-  main: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: SPACING.lg,
-    paddingVertical: 6,
-  },
-  labels: { flex: 1 },
+  row: { backgroundColor: colors.surface },
   title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   detail: { flexShrink: 1 },
-  noHandle: { paddingRight: SPACING.lg },
 }));

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { PaintTags } from '../../../components/PaintTags';
 import { Swatch } from '../../../components/Swatch';
+import { SwatchRow } from '../../../components/SwatchRow';
 import { Text } from '../../../components/Text';
 import { getCloseness } from '../../../modules/matching/getCloseness';
 import { getColorDirection } from '../../../modules/matching/getColorDirection';
 import { formatDeltaE } from '../../../utils/color/formatDeltaE';
 import { joinDetails } from '../../../utils/joinDetails';
 import { OwnedBadge } from '../OwnedBadge';
-import { RowFrame, RowLine, RowText } from './resultRowParts';
+import { RowLine, RowText } from './resultRowParts';
 import { useRowLayout } from './useRowLayout';
 
 /**
@@ -50,7 +51,7 @@ export function MatchRow({ paint, deltaE, color, action, onPress }) {
   );
 
   return (
-    <RowFrame swatch={swatch} action={action} onPress={onPress}>
+    <SwatchRow swatch={swatch} action={action} onPress={onPress}>
       <RowLine trailing={hasScoreColumn && score}>
         <RowText text={paint.name} variant="bodyStrong" color="text" />
       </RowLine>
@@ -66,6 +67,6 @@ export function MatchRow({ paint, deltaE, color, action, onPress }) {
           {assessment}
         </RowLine>
       )}
-    </RowFrame>
+    </SwatchRow>
   );
 }

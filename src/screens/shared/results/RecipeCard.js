@@ -5,13 +5,14 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ColorStrip } from '../../../components/ColorStrip';
 import { Swatch } from '../../../components/Swatch';
+import { SwatchRow } from '../../../components/SwatchRow';
 import { Text } from '../../../components/Text';
 import { createUseStyles } from '../../../components/theme/createUseStyles';
 import { SPACING } from '../../../components/theme/scales';
 import { getContrastingHex } from '../../../utils/color/contrast';
 import { convertRgbToHex } from '../../../utils/color/hex';
 import { joinDetails } from '../../../utils/joinDetails';
-import { RowFrame, RowLine, RowText } from './resultRowParts';
+import { RowLine, RowText } from './resultRowParts';
 import { useRowLayout } from './useRowLayout';
 
 function LabelledColor({ hex, label }) {
@@ -32,13 +33,13 @@ function ComponentRow({ paint, partCount, onPress }) {
     <Text variant="bodyStrong">{t('results.mix.parts', { count: partCount })}</Text>
   );
   return (
-    <RowFrame swatch={<Swatch paint={paint} size={40} />} onPress={onPress}>
+    <SwatchRow swatch={<Swatch paint={paint} size={40} />} onPress={onPress}>
       {!hasScoreColumn && partsText}
       <RowLine trailing={hasScoreColumn && partsText}>
         <RowText text={paint.name} variant="bodyStrong" color="text" />
       </RowLine>
       <RowText text={joinDetails(paint.brandName, paint.line)} />
-    </RowFrame>
+    </SwatchRow>
   );
 }
 

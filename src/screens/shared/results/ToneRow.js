@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PaintTags } from '../../../components/PaintTags';
 import { Swatch } from '../../../components/Swatch';
+import { SwatchRow } from '../../../components/SwatchRow';
 import { createUseStyles } from '../../../components/theme/createUseStyles';
 import { RADII } from '../../../components/theme/scales';
 import { convertRgbToHex } from '../../../utils/color/hex';
 import { joinDetails } from '../../../utils/joinDetails';
 import { OwnedBadge } from '../OwnedBadge';
 import { ResultActionsButton } from './ResultActionsButton';
-import { RowFrame, RowLine, RowText } from './resultRowParts';
+import { RowLine, RowText } from './resultRowParts';
 import { useRowLayout } from './useRowLayout';
 
 const SWATCH_SIZE = 44;
@@ -22,10 +23,10 @@ function UnfilledStep({ roleLabel, targetRgb }) {
     </View>
   );
   return (
-    <RowFrame swatch={outline}>
+    <SwatchRow swatch={outline}>
       <RowText text={t('results.shades.noCandidate', { role: roleLabel })} variant="bodyMedium" />
       <RowText text={t('results.shades.noCandidateHint')} />
-    </RowFrame>
+    </SwatchRow>
   );
 }
 
@@ -38,7 +39,7 @@ export function ToneRow({ step: { role, paint, targetRgb }, onPress, onShowActio
 
   const roleText = <RowText text={roleLabel} variant="captionMedium" color="text" />;
   return (
-    <RowFrame
+    <SwatchRow
       swatch={<Swatch paint={paint} size={SWATCH_SIZE} />}
       action={<ResultActionsButton paint={paint} onPress={onShowActions} />}
       onPress={onPress}
@@ -53,7 +54,7 @@ export function ToneRow({ step: { role, paint, targetRgb }, onPress, onShowActio
         <OwnedBadge paintId={paint.id} />
         <PaintTags paint={paint} />
       </RowLine>
-    </RowFrame>
+    </SwatchRow>
   );
 }
 

@@ -7,7 +7,7 @@ const BOTTLE_HEXES = ['#960C09', '#FBB81C', null, null];
 const BOTTLE_PITCH = 52;
 
 /** Two dropper bottles and two empty outlines on a shelf. */
-export function ShelfIllustration() {
+export function EmptyInventoryIllustration() {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={232} height={112} viewBox="0 0 232 112">
