@@ -1,5 +1,3 @@
-const DRAG_THRESHOLD = 6;
-
 function findHorizontalScroller(element) {
   if (!element) return null;
   const isScroller =
@@ -17,19 +15,9 @@ export function simulateSwipeScrolling() {
   }
 
   function moveDrag({ buttons, clientX }) {
-    if (!drag || buttons === 0) return;
-    const distance = clientX - drag.startX;
-    drag.hasMoved ||= Math.abs(distance) > DRAG_THRESHOLD;
-    if (drag.hasMoved) drag.scroller.scrollLeft = drag.startOffset - distance;
-  }
-
-  // The control under the cursor moves with the list, so releasing the button would press it.
-  function suppressClick(event) {
-    if (drag?.hasMoved) event.stopPropagation();
-    drag = null;
+    if (drag && buttons !== 0) drag.scroller.scrollLeft = drag.startOffset + drag.startX - clientX;
   }
 
   window.addEventListener('pointerdown', startDrag, { capture: true });
   window.addEventListener('pointermove', moveDrag, { capture: true });
-  window.addEventListener('click', suppressClick, { capture: true });
 }

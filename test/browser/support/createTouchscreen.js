@@ -1,4 +1,5 @@
 const LONG_PRESS_DURATION_MS = 600;
+const RELEASE_DELAY_MS = 150;
 const MOVE_STEP_COUNT = 12;
 const FRAME_DURATION_MS = 16;
 
@@ -48,6 +49,8 @@ export async function createTouchscreen(page) {
   async function drag(startPoint, endPoint) {
     await press(startPoint);
     await moveTo(endPoint);
+    // A release in motion starts a fling, during which Chromium gives the next tap no click event.
+    await page.waitForTimeout(RELEASE_DELAY_MS);
     await release();
   }
 
