@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
+import { computeDeltaE } from '../../src/utils/color/computeDeltaE';
 import { seedFirstLaunch } from '../demo/seedFirstLaunch';
 import { clearBrowserData } from '../services/browser/browserDatabase';
 import { createBrowserServices } from '../services/browser/createBrowserServices';
@@ -15,7 +16,7 @@ const options = readLaunchOptions();
 const device = createSimulatedDevice();
 
 // The interface that the frame's controls and the browser tests use.
-window.preview = { device, clearData: clearBrowserData };
+window.preview = { device, clearData: clearBrowserData, computeDeltaE };
 
 async function startApp() {
   const services = await createBrowserServices({ device, catalog: options.catalog });
