@@ -3,7 +3,7 @@ import { PhotoPicker } from './PhotoPicker';
 import { SourceChooser } from './SourceChooser';
 import { usePickerSource } from './usePickerSource';
 
-/** The Picker tab. The params `{projectId, photoId}` open that project photo. */
+/** The Picker tab. The param `photoId` opens that project photo. */
 export function PickerScreen({ route }) {
   const { source, openPhoto, openHex, closeSource } = usePickerSource(route.params);
 

@@ -16,7 +16,7 @@ export function usePickerNavigation() {
       showToast({ message: t('projects.photos.missingMessage') });
       return;
     }
-    const params = { projectId: photo.projectId, photoId: photo.id };
+    const params = { photoId: photo.id };
     navigation.navigate('Tabs', { screen: 'Picker', params }, { pop: true });
   };
 }

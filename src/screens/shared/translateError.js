@@ -1,5 +1,10 @@
-/** Returns the text for `error.code` from `<area>.errors`, then `common.errors`, else a general one. */
-export function translateError(t, error, area = 'common') {
-  const keys = [`${area}.errors.${error.code}`, `common.errors.${error.code}`];
-  return t([...keys, 'common.errors.unexpected'], { ...error.details });
+/** Returns the text for `error.code` from `<area>.errors`, then `common.errors`, else `fallbackKey`. */
+export function translateError(
+  t,
+  error,
+  area = 'common',
+  fallbackKey = 'common.errors.unexpected',
+) {
+  const keys = [`${area}.errors.${error.code}`, `common.errors.${error.code}`, fallbackKey];
+  return t(keys, { ...error.details });
 }
